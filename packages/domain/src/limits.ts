@@ -1,0 +1,9 @@
+export const MAX_NAME_LENGTH = 120;
+export const MAX_DESCRIPTION_LENGTH = 5000;
+export const MAX_NOTE_LENGTH = 500;
+export const MAX_UPDATE_BODY_LENGTH = 2000;
+export const MAX_TEXT_ANSWER_LENGTH = 2000;
+export const MAX_PLANNED_HOURS = 100_000;
+export const MAX_PUSH_ITEM_COUNT = 500;
+export const MIN_PASSWORD_LENGTH = 10;
+export const MAX_PASSWORD_LENGTH = 200;
