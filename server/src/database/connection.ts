@@ -1,0 +1,25 @@
+import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
+import type { PgDatabase } from 'drizzle-orm/pg-core';
+import pg from 'pg';
+import type { Logger } from 'pino';
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+/** An open write transaction holds back every pull cursor, so an idle one is ended. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
+
+/** The pool or an open transaction. Repositories take one as their first parameter. */
+export type Executor = PgDatabase<NodePgQueryResultHKT>;
+
+export type Database = ReturnType<typeof connectDatabase>;
+
+export function connectDatabase(databaseUrl: string, logger: Logger) {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+  });
+  pool.on('error', error =>
+    logger.warn({ reason: error.message }, 'Idle PostgreSQL connection failed'),
+  );
+  return drizzle({ client: pool, casing: 'snake_case' });
+}

@@ -1,0 +1,23 @@
+import type { z } from 'zod';
+import { ApiError } from '../errors';
+
+const MAX_DETAIL_COUNT = 20;
+
+/** Throws `invalid_input`, naming each invalid field. */
+export function parseInput<Schema extends z.ZodType>(
+  schema: Schema,
+  input: unknown,
+): z.output<Schema> {
+  const parsed = schema.safeParse(input);
+  if (parsed.success) {
+    return parsed.data;
+  }
+  const details = parsed.error.issues
+    .slice(0, MAX_DETAIL_COUNT)
+    .map(({ path, message }) => ({ field: path.join('.') || 'body', message }));
+  throw new ApiError(
+    'invalid_input',
+    details.map(({ field, message }) => `${field}: ${message}`).join('; '),
+    details,
+  );
+}

@@ -1,0 +1,84 @@
+import {
+  MAX_ATTACHMENT_COUNT,
+  MAX_DESCRIPTION_LENGTH,
+  MAX_NOTE_LENGTH,
+  MAX_TEXT_ANSWER_LENGTH,
+  MAX_UPDATE_BODY_LENGTH,
+} from '@waypost/domain';
+import { z } from 'zod';
+import {
+  calendarDateSchema,
+  createTextSchema,
+  errorCodeSchema,
+  idSchema,
+  latitudeSchema,
+  longitudeSchema,
+} from '../../http/schemas';
+import { fieldKeySchema } from '../templates/fieldSchemas';
+
+const itemSchema = z.object({
+  id: idSchema,
+  createdAt: z.iso.datetime({ offset: true }),
+});
+const activityItemSchema = itemSchema.extend({ activityId: idSchema });
+const noteSchema = createTextSchema(MAX_NOTE_LENGTH).default('');
+
+export const pushItemSchema = z
+  .discriminatedUnion('type', [
+    activityItemSchema.extend({
+      type: z.literal('time_entry'),
+      date: calendarDateSchema,
+      minutes: z.number(),
+      note: noteSchema,
+    }),
+    activityItemSchema.extend({
+      type: z.literal('update'),
+      body: createTextSchema(MAX_UPDATE_BODY_LENGTH),
+      attachmentIds: z.array(idSchema).max(MAX_ATTACHMENT_COUNT),
+      declarationAccepted: z.boolean(),
+      declarationText: createTextSchema(MAX_DESCRIPTION_LENGTH).nullish(),
+      lat: latitudeSchema.nullish(),
+      lng: longitudeSchema.nullish(),
+    }),
+    activityItemSchema.extend({
+      type: z.literal('result'),
+      templateId: idSchema,
+      templateVersion: z.int32().min(1),
+      values: z.record(
+        fieldKeySchema,
+        z.union([createTextSchema(MAX_TEXT_ANSWER_LENGTH), z.number()]),
+      ),
+    }),
+    itemSchema.extend({
+      type: z.literal('attachment'),
+      updateId: idSchema.nullish(),
+      resultId: idSchema.nullish(),
+      fileName: createTextSchema(255).min(1),
+      mime: z
+        .string()
+        .max(255)
+        .regex(/^[\w.+-]+\/[\w.+-]+$/),
+      bytes: z.int32().min(0),
+      sha256: z.hash('sha256').toLowerCase(),
+    }),
+    activityItemSchema.extend({ type: z.literal('activity_start') }),
+    activityItemSchema.extend({
+      type: z.literal('completion_request'),
+      note: noteSchema,
+    }),
+  ])
+  .meta({ id: 'PushItem' });
+
+export const itemStatusSchema = z
+  .object({
+    /** Null when a malformed item carried no id. */
+    id: z.string().nullable(),
+    status: z.int(),
+    code: errorCodeSchema.optional(),
+    message: z.string().optional(),
+  })
+  .meta({ id: 'ItemStatus' });
+
+export const pushResponseSchema = z.object({
+  itemStatuses: z.array(itemStatusSchema),
+});
