@@ -1,0 +1,21 @@
+import { iconSizes } from '@waypost/design-tokens';
+
+interface IconProps {
+  /** A path from `@mdi/js`. */
+  path: string;
+  size?: keyof typeof iconSizes;
+}
+
+export function Icon({ path, size = 'md' }: IconProps) {
+  return (
+    <svg
+      viewBox="0 0 24 24"
+      width={iconSizes[size]}
+      height={iconSizes[size]}
+      style={{ flexShrink: 0 }}
+      aria-hidden
+    >
+      <path d={path} fill="currentColor" />
+    </svg>
+  );
+}

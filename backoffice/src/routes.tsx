@@ -1,0 +1,30 @@
+import { Navigate, type RouteObject } from 'react-router';
+import { activitiesRoutes } from './features/activities/routes';
+import { authRoutes } from './features/auth/routes';
+import { exchangeRoutes } from './features/exchange/routes';
+import { monitorRoutes } from './features/monitor/routes';
+import { projectsRoutes } from './features/projects/routes';
+import { reportsRoutes } from './features/reports/routes';
+import { settingsRoutes } from './features/settings/routes';
+import { teamsRoutes } from './features/teams/routes';
+import { templatesRoutes } from './features/templates/routes';
+import { Shell } from './shell/Shell';
+
+/** Each feature lists its pages with `lazy`, so a page's code loads when it is opened. */
+export const routes: RouteObject[] = [
+  ...authRoutes,
+  {
+    Component: Shell,
+    children: [
+      { index: true, element: <Navigate to="/monitor" replace /> },
+      ...monitorRoutes,
+      ...projectsRoutes,
+      ...activitiesRoutes,
+      ...teamsRoutes,
+      ...templatesRoutes,
+      ...reportsRoutes,
+      ...exchangeRoutes,
+      ...settingsRoutes,
+    ],
+  },
+];
