@@ -1,0 +1,4 @@
+import { checkChromium, checkServerPrerequisites } from './prerequisites.mts';
+
+checkChromium();
+await checkServerPrerequisites();
