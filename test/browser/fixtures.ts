@@ -11,8 +11,8 @@ import { startTestServer } from '../../server/test/support/testServer';
 
 export { expect } from '@playwright/test';
 
-/** Builds the Vite app in `root` for the duration of `use`. */
-export async function withBuild(root, use) {
+/** Builds the Vite app in `root` for the duration of `provide`. */
+export async function withBuild(root, provide) {
   const outputDirectory = await mkdtemp(join(tmpdir(), 'waypost-build-'));
   await build({
     root,
@@ -23,7 +23,7 @@ export async function withBuild(root, use) {
       reportCompressedSize: false,
     },
   });
-  await use(outputDirectory);
+  await provide(outputDirectory);
   await rm(outputDirectory, { recursive: true });
 }
 
@@ -41,24 +41,23 @@ export async function signInToBackoffice(
 export const test = baseTest.extend({
   /** The real server on its own database, serving the production build of the back-office. */
   server: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
-    ({}, use) =>
+    ({}, provide) =>
       withBuild('backoffice', async directory => {
         const server = await startTestServer({
           BACKOFFICE_DIRECTORY: directory,
         });
-        await use(server);
+        await provide(server);
         await server.stop();
       }),
     { scope: 'worker', timeout: 180_000 },
   ],
 
-  baseURL: ({ server }, use) => use(server.url),
+  baseURL: ({ server }, provide) => provide(server.url),
 
   /** The coordinator of a new, empty organisation, signed in on `page`. */
-  coordinator: async ({ server, page }, use) => {
+  coordinator: async ({ server, page }, provide) => {
     const coordinator = await createCoordinator(server);
     await signInToBackoffice(page, coordinator.email);
-    await use(coordinator);
+    await provide(coordinator);
   },
 });
