@@ -6,25 +6,73 @@ import {
   type CSSVariablesResolver,
 } from '@mantine/core';
 import {
+  borderWidths,
   colors,
   fontSizes,
   radii,
   spacing,
   tones,
   type ColorScheme,
+  type Tone,
 } from '@waypost/design-tokens';
+import { resolveVariantColors } from './variantColors';
+
+function createAdaptiveColor(
+  name: string,
+  getColor: (scheme: ColorScheme) => string,
+) {
+  return {
+    [`${name}Light`]: colorsTuple(getColor('light')),
+    [`${name}Dark`]: colorsTuple(getColor('dark')),
+    [name]: virtualColor({ name, light: `${name}Light`, dark: `${name}Dark` }),
+  };
+}
+
+/** Mantine takes its neutrals from these two scales, lightest first. */
+function createNeutralScales() {
+  const { light, dark } = colors;
+  return {
+    gray: colorsTuple([
+      light.background,
+      light.surfaceVariant,
+      light.surfaceVariant,
+      light.border,
+      light.inputOutline,
+      light.inputOutline,
+      light.textMuted,
+      light.textSecondary,
+      light.textSecondary,
+      light.text,
+    ]),
+    dark: colorsTuple([
+      dark.text,
+      dark.textSecondary,
+      dark.textMuted,
+      dark.inputOutline,
+      dark.border,
+      dark.surfaceVariant,
+      dark.surface,
+      dark.surface,
+      dark.background,
+      dark.background,
+    ]),
+  };
+}
+
+const toneColors = (Object.keys(tones.light) as Tone[]).map(tone =>
+  createAdaptiveColor(tone, scheme => tones[scheme][tone].text),
+);
 
 export const theme = createTheme({
   fontFamily: '"Inter Variable", "Noto Sans Arabic Variable", sans-serif',
-  colors: {
-    primaryLight: colorsTuple(colors.light.primary),
-    primaryDark: colorsTuple(colors.dark.primary),
-    primary: virtualColor({
-      name: 'primary',
-      light: 'primaryLight',
-      dark: 'primaryDark',
-    }),
-  },
+  colors: Object.assign(
+    createNeutralScales(),
+    createAdaptiveColor('primary', scheme => colors[scheme].primary),
+    ...toneColors,
+  ),
+  variantColorResolver: resolveVariantColors,
+  black: colors.light.text,
+  cursorType: 'pointer',
   primaryColor: 'primary',
   fontSizes: {
     xs: rem(fontSizes.xs),
@@ -54,6 +102,31 @@ export const theme = createTheme({
   components: {
     Paper: { defaultProps: { radius: 'lg' } },
     Text: { defaultProps: { size: 'sm' } },
+    Anchor: { defaultProps: { size: 'sm' } },
+    ActionIcon: {
+      defaultProps: { variant: 'subtle', color: 'neutral', size: 'lg' },
+    },
+    Checkbox: {
+      defaultProps: {
+        size: 'sm',
+        radius: 'sm',
+        iconColor: 'var(--color-onPrimary)',
+      },
+    },
+    InputWrapper: {
+      defaultProps: {
+        inputWrapperOrder: ['label', 'input', 'error', 'description'],
+      },
+    },
+    Menu: {
+      defaultProps: {
+        position: 'bottom-end',
+        shadow: 'md',
+        withInitialFocusPlaceholder: false,
+      },
+    },
+    Popover: { defaultProps: { shadow: 'md' } },
+    Progress: { defaultProps: { size: 'sm', radius: 'xl' } },
   },
 });
 
@@ -68,8 +141,8 @@ function createSchemeVariables(scheme: ColorScheme): Record<string, string> {
       ]),
     ),
     ...Object.fromEntries(
-      Object.entries(tones[scheme]).flatMap(([tone, toneColors]) =>
-        Object.entries(toneColors).map(([part, value]) => [
+      Object.entries(tones[scheme]).flatMap(([tone, parts]) =>
+        Object.entries(parts).map(([part, value]) => [
           `--tone-${tone}-${part}`,
           value,
         ]),
@@ -88,7 +161,13 @@ function createSchemeVariables(scheme: ColorScheme): Record<string, string> {
 }
 
 export const resolveCssVariables: CSSVariablesResolver = () => ({
-  variables: {},
+  variables: {
+    '--border': `${borderWidths.thin}px solid var(--color-border)`,
+    '--border-width-focus': `${borderWidths.focus}px`,
+    '--border-width-edge': `${borderWidths.edge}px`,
+    '--font-size-compact': rem(fontSizes.sm),
+    '--radius-full': `${radii.full}px`,
+  },
   light: createSchemeVariables('light'),
   dark: createSchemeVariables('dark'),
 });

@@ -1,0 +1,22 @@
+import { Avatar } from '@mantine/core';
+import { spacing } from '@waypost/design-tokens';
+
+const AVATAR_SIZES = { sm: spacing.xl, md: spacing.xxl, lg: spacing.xxxl };
+
+interface UserAvatarProps {
+  name: string;
+  size?: keyof typeof AVATAR_SIZES;
+}
+
+/** Decorative: show the name beside it. */
+export function UserAvatar({ name, size = 'md' }: UserAvatarProps) {
+  return (
+    <Avatar
+      name={name}
+      color="initials"
+      allowedInitialsColors={['info', 'review', 'success', 'warning']}
+      size={AVATAR_SIZES[size]}
+      aria-hidden
+    />
+  );
+}

@@ -1,0 +1,27 @@
+import { useRef, useState } from 'react';
+
+/** Tracks one asynchronous action, and ignores `run` while it is pending. */
+export function useAsyncAction() {
+  const [state, setState] = useState<{ isPending: boolean; error?: unknown }>({
+    isPending: false,
+  });
+  const isRunning = useRef(false);
+
+  async function run(action: () => Promise<unknown>) {
+    if (isRunning.current) {
+      return;
+    }
+    isRunning.current = true;
+    setState({ isPending: true });
+    try {
+      await action();
+      setState({ isPending: false });
+    } catch (error) {
+      setState({ isPending: false, error });
+    } finally {
+      isRunning.current = false;
+    }
+  }
+
+  return { ...state, run };
+}

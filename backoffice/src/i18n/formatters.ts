@@ -1,0 +1,71 @@
+import {
+  countDaysBetween,
+  formatCalendarDate,
+  getLocalDate,
+  type CalendarDate,
+} from '@waypost/domain';
+
+const MINUTE_MS = 60_000;
+const HOUR_MS = 60 * MINUTE_MS;
+const DAY_MS = 24 * HOUR_MS;
+const MAX_RELATIVE_AGE_MS = 3 * DAY_MS;
+
+/** Timestamps are ISO strings, shown in the browser's time zone. */
+export function createFormatters(locale: string, getNow: () => Date) {
+  const numberFormat = new Intl.NumberFormat(locale, {
+    maximumFractionDigits: 2,
+  });
+  const relativeFormat = new Intl.RelativeTimeFormat(locale, {
+    numeric: 'auto',
+    style: 'short',
+  });
+
+  /** The year is left out when it is the current one. */
+  function formatDate(date: CalendarDate) {
+    const isCurrentYear = date.startsWith(String(getNow().getFullYear()));
+    return formatCalendarDate(date, locale, {
+      day: 'numeric',
+      month: 'short',
+      year: isCurrentYear ? undefined : 'numeric',
+    });
+  }
+
+  function formatRelativeTime(timestamp: string) {
+    const ageMs = getNow().getTime() - Date.parse(timestamp);
+    if (ageMs < MINUTE_MS) {
+      return relativeFormat.format(0, 'second');
+    }
+    if (ageMs < HOUR_MS) {
+      return relativeFormat.format(-Math.floor(ageMs / MINUTE_MS), 'minute');
+    }
+    if (ageMs < DAY_MS) {
+      return relativeFormat.format(-Math.floor(ageMs / HOUR_MS), 'hour');
+    }
+    const date = getLocalDate(new Date(timestamp));
+    return ageMs < MAX_RELATIVE_AGE_MS
+      ? relativeFormat.format(
+          countDaysBetween(getLocalDate(getNow()), date),
+          'day',
+        )
+      : formatDate(date);
+  }
+
+  return {
+    formatDate,
+    formatRelativeTime,
+    formatFullDate: (date: CalendarDate) =>
+      formatCalendarDate(date, locale, { dateStyle: 'medium' }),
+    formatDateTime: (timestamp: string) =>
+      new Date(timestamp).toLocaleString(locale, {
+        dateStyle: 'medium',
+        timeStyle: 'short',
+      }),
+    formatTime: (timestamp: string) =>
+      new Date(timestamp).toLocaleTimeString(locale, { timeStyle: 'short' }),
+    formatNumber: (value: number) => numberFormat.format(value),
+    /** `percent` is 0 to 100. Rounding down keeps 100% for finished work. */
+    formatPercent: (percent: number) =>
+      (Math.floor(percent) / 100).toLocaleString(locale, { style: 'percent' }),
+    formatList: (items: string[]) => new Intl.ListFormat(locale).format(items),
+  };
+}
