@@ -5,6 +5,7 @@ export * from './errorCodes';
 export * from './limits';
 export * from './locale';
 export * from './numbers';
+export * from './organisation';
 export * from './progress';
 export * from './resultValidation';
 export * from './search';

@@ -1,4 +1,4 @@
-import type { Locale } from '@waypost/domain';
+import type { IatiOrganisationType, Locale } from '@waypost/domain';
 import { pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { defineId, defineUpdatedAt, defineVersion } from './columns';
 
@@ -8,7 +8,7 @@ export const organisations = pgTable('organisations', {
   defaultLocale: text().$type<Locale>().notNull().default('en'),
   timeZone: text().notNull().default('UTC'),
   iatiIdentifier: text(),
-  iatiOrganisationType: text(),
+  iatiOrganisationType: text().$type<IatiOrganisationType>(),
   version: defineVersion(),
   updatedAt: defineUpdatedAt(),
 });

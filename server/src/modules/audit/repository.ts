@@ -1,6 +1,8 @@
-import { sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, sql } from 'drizzle-orm';
 import type { Executor } from '../../database/connection';
-import { auditLogs } from '../../database/schema';
+import { getPageOffset, matchOptional } from '../../database/queries';
+import { auditLogs, users } from '../../database/schema';
+import type { AuditLogQuery } from './schemas';
 
 export type AuditEvent = Pick<
   typeof auditLogs.$inferInsert,
@@ -19,4 +21,31 @@ export async function insertAuditLogs(
     select ${actor.orgId}, ${actor.userId}, ${event.action}, ${event.entityType}, ${event.details ?? null}::jsonb, id, name
     from unnest(${sql.param(entities.map(({ id }) => id))}::uuid[], ${sql.param(entities.map(({ name }) => name))}::text[]) as entity (id, name)
   `);
+}
+
+export async function findAuditLogPage(
+  executor: Executor,
+  orgId: string,
+  query: AuditLogQuery,
+) {
+  const { orgId: orgIdColumn, ...logColumns } = getTableColumns(auditLogs);
+  const filter = and(
+    eq(orgIdColumn, orgId),
+    matchOptional(auditLogs.actorId, query.actorId),
+    matchOptional(auditLogs.action, query.action),
+    matchOptional(auditLogs.entityType, query.entityType),
+    matchOptional(auditLogs.entityId, query.entityId),
+  );
+  const [items, totalCount] = await Promise.all([
+    executor
+      .select({ ...logColumns, actorName: users.displayName })
+      .from(auditLogs)
+      .leftJoin(users, eq(users.id, auditLogs.actorId))
+      .where(filter)
+      .orderBy(desc(auditLogs.id))
+      .limit(query.pageSize)
+      .offset(getPageOffset(query)),
+    executor.$count(auditLogs, filter),
+  ]);
+  return { items, totalCount };
 }

@@ -18,6 +18,13 @@ import { addMilliseconds, createToken, hashToken } from './tokens';
 
 type Credential = { email: string; code: string } | { qrToken: string };
 
+export interface CodeRecipient {
+  id: string;
+  orgId: string;
+  displayName: string;
+  email: string;
+}
+
 function hashCode(userId: string, code: string): string {
   return hashToken(`${userId}:${code}`);
 }
@@ -26,12 +33,14 @@ function hashCode(userId: string, code: string): string {
 export async function issueAccessCodes(
   context: AppContext,
   executor: Executor,
-  users: { id: string; orgId: string }[],
+  users: CodeRecipient[],
 ) {
   const expiresAt = addMilliseconds(context.getNow(), ACCESS_CODE_LIFETIME_MS);
-  const credentials = users.map(({ id, orgId }) => ({
+  const credentials = users.map(({ id, orgId, displayName, email }) => ({
     userId: id,
     orgId,
+    displayName,
+    email,
     code: String(randomInt(10 ** ACCESS_CODE_LENGTH)).padStart(
       ACCESS_CODE_LENGTH,
       '0',
@@ -48,15 +57,16 @@ export async function issueAccessCodes(
       qrTokenHash: hashToken(qrToken),
     })),
   );
-  return credentials.map(({ userId, code, qrToken }) => ({
+  const serverUrl = context.config.publicUrl;
+  return credentials.map(({ userId, displayName, email, code, qrToken }) => ({
     userId,
+    displayName,
+    email,
+    serverUrl,
     code,
     qrToken,
     expiresAt,
-    qrPayload: formatQrPayload({
-      serverUrl: context.config.publicUrl,
-      qrToken,
-    }),
+    qrPayload: formatQrPayload({ serverUrl, qrToken }),
   }));
 }
 

@@ -50,3 +50,15 @@ export async function updatePasswordHash(
     .set({ passwordHash })
     .where(eq(users.id, userId));
 }
+
+export async function getPasswordHash(executor: Executor, userId: string) {
+  const [user] = await executor
+    .select({ passwordHash: users.passwordHash })
+    .from(users)
+    .where(eq(users.id, userId));
+  return user?.passwordHash;
+}
+
+export async function deletePasswordLink(executor: Executor, userId: string) {
+  await executor.delete(passwordLinks).where(eq(passwordLinks.userId, userId));
+}

@@ -37,6 +37,24 @@ export async function issuePasswordLink(
   };
 }
 
+/** Ends every browser session of the user except `keptSessionId`. */
+export async function replacePassword(
+  executor: Executor,
+  {
+    userId,
+    password,
+    keptSessionId,
+  }: { userId: string; password: string; keptSessionId?: string },
+  now: Date,
+) {
+  await updatePasswordHash(executor, userId, await hash(password));
+  await revokeUserSessions(
+    executor,
+    { userId, kind: 'browser', keptSessionId },
+    now,
+  );
+}
+
 export async function setPasswordWithLink(
   context: AppContext,
   { token, password }: { token: string; password: string },
@@ -51,17 +69,12 @@ export async function setPasswordWithLink(
     if (!link) {
       throw new ApiError('invalid_link', 'token is unknown, used or expired');
     }
-    await updatePasswordHash(transaction, link.userId, await hash(password));
-    await revokeUserSessions(
-      transaction,
-      { userId: link.userId, kind: 'browser' },
-      now,
-    );
+    await replacePassword(transaction, { userId: link.userId, password }, now);
   });
 }
 
 /** Hashes even without `passwordHash`, so the response time does not reveal which e-mails exist. */
-async function isPasswordCorrect(
+export async function isPasswordCorrect(
   passwordHash: string | null | undefined,
   password: string,
 ): Promise<boolean> {

@@ -1,4 +1,4 @@
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, isNull, ne } from 'drizzle-orm';
 import type { Executor } from '../../database/connection';
 import { getOnlyRow, matchOptional } from '../../database/queries';
 import { organisations, sessions, users } from '../../database/schema';
@@ -54,7 +54,7 @@ export async function updateSession(
 
 export async function revokeUserSessions(
   executor: Executor,
-  filter: { userId: string; kind?: SessionKind },
+  filter: { userId: string; kind?: SessionKind; keptSessionId?: string },
   revokedAt: Date,
 ) {
   await executor
@@ -64,6 +64,9 @@ export async function revokeUserSessions(
       and(
         eq(sessions.userId, filter.userId),
         matchOptional(sessions.kind, filter.kind),
+        filter.keptSessionId
+          ? ne(sessions.id, filter.keptSessionId)
+          : undefined,
         isNull(sessions.revokedAt),
       ),
     );

@@ -1,7 +1,7 @@
-import { normalizeSearchText } from '@waypost/domain';
 import type { Executor } from '../../database/connection';
 import { getOnlyRow } from '../../database/queries';
-import { organisations, users } from '../../database/schema';
+import { organisations } from '../../database/schema';
+import { insertUser } from '../users/repository';
 
 export interface OrganisationSetup {
   name: string;
@@ -16,17 +16,10 @@ export async function insertOrganisationWithCoordinator(
   const organisation = getOnlyRow(
     await executor.insert(organisations).values({ name }).returning(),
   );
-  const searchText = normalizeSearchText(`${displayName} ${email}`);
-  return getOnlyRow(
-    await executor
-      .insert(users)
-      .values({
-        orgId: organisation.id,
-        email,
-        displayName,
-        role: 'coordinator',
-        searchText,
-      })
-      .returning(),
-  );
+  return insertUser(executor, {
+    orgId: organisation.id,
+    email,
+    displayName,
+    role: 'coordinator',
+  });
 }

@@ -1,7 +1,7 @@
 import type { AppContext } from '../../context';
 import { translateViolations } from '../../database/constraints';
-import { createFieldError } from '../../errors';
 import { issuePasswordLink } from '../auth/passwordService';
+import { EMAIL_CONSTRAINT_ERRORS } from '../users/service';
 import {
   insertOrganisationWithCoordinator,
   type OrganisationSetup,
@@ -15,13 +15,7 @@ export function createOrganisation(
   return context.database.transaction(async transaction => {
     const coordinator = await translateViolations(
       insertOrganisationWithCoordinator(transaction, setup),
-      {
-        users_email_unique: createFieldError(
-          'email',
-          'is already in use',
-          'already_exists',
-        ),
-      },
+      EMAIL_CONSTRAINT_ERRORS,
     );
     return issuePasswordLink(context, transaction, coordinator);
   });

@@ -1,0 +1,17 @@
+import type { Executor } from '../../database/connection';
+import { insertAuditLogs, type AuditEvent } from '../audit/repository';
+import type { Actor } from '../auth/sessionService';
+
+export function logUserAction(
+  executor: Executor,
+  actor: Actor,
+  event: Omit<AuditEvent, 'entityType'>,
+  users: readonly { id: string; displayName: string }[],
+) {
+  return insertAuditLogs(
+    executor,
+    actor,
+    { ...event, entityType: 'user' },
+    users.map(({ id, displayName }) => ({ id, name: displayName })),
+  );
+}
