@@ -42,6 +42,8 @@ export interface Synchronizer {
   requestSync: () => void;
   /** The user's trigger: requeues what ran out of retries, and resolves after the push and the pull. Never rejects. */
   syncNow: () => Promise<void>;
+  /** Resolves when neither loop is running. Work that waits for a retry delay is not awaited. */
+  waitUntilIdle: () => Promise<void>;
   /** Requeues a failed record together with its files. */
   retryRecord: (recordId: string) => Promise<void>;
   /** Requeues a failed file, or sends a video that waits for Wi-Fi. */
