@@ -24,6 +24,7 @@ const lightColors = {
   inputOutline: '#8593A6',
   offlineBanner: '#27344A',
   onOfflineBanner: '#FFFFFF',
+  onAccent: '#1D283A',
   backdrop: 'rgba(17, 20, 29, 0.5)',
 };
 
@@ -45,6 +46,7 @@ export const colors: Record<ColorScheme, Colors> = {
     inputOutline: '#6C7A8E',
     offlineBanner: '#28303F',
     onOfflineBanner: '#E7EBEF',
+    onAccent: '#1D283A',
     backdrop: 'rgba(0, 0, 0, 0.65)',
   },
 };
@@ -75,3 +77,5 @@ export const statusTones = {
   completion_requested: 'review',
   completed: 'success',
 } as const satisfies Record<string, Tone>;
+
+export const logoPostColor = '#A9C4FA';

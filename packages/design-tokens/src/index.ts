@@ -1,3 +1,4 @@
+export * from './avatar';
 export * from './colors';
 export * from './scales';
 export * from './map';

@@ -1,0 +1,67 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext, type ReactNode, type Ref } from 'react';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  View,
+  type ScrollViewProps,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStyleHook } from '../../theme/createStyleHook';
+
+interface ScreenProps {
+  header?: ReactNode;
+  /** The main actions, which stay above the keyboard. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** Keeps a screen's parts clear of the system bars and the keyboard. */
+export function Screen({ header, footer, children }: ScreenProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const safePadding = {
+    paddingTop: insets.top,
+    paddingBottom: isAboveTabBar ? 0 : insets.bottom,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
+  return (
+    <View style={[styles.screen, safePadding]}>
+      <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+        {header}
+        <View style={styles.body}>{children}</View>
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+/** The padded, scrolling content of a `Screen`. */
+export function ScrollContent({
+  contentContainerStyle,
+  ...scrollProps
+}: ScrollViewProps & { ref?: Ref<ScrollView> }) {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      {...scrollProps}
+      contentContainerStyle={[styles.content, contentContainerStyle]}
+    />
+  );
+}
+
+const useStyles = createStyleHook(({ colors, spacing, borderWidths }) => ({
+  screen: { flex: 1, backgroundColor: colors.surface },
+  body: { flex: 1, backgroundColor: colors.background },
+  content: { flexGrow: 1, gap: spacing.md, padding: spacing.lg },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderTopWidth: borderWidths.thin,
+    borderTopColor: colors.border,
+  },
+}));

@@ -1,0 +1,3 @@
+export type ActivityRoutes = {};
+
+export const activityScreens = {};

@@ -1,0 +1,3 @@
+export type AuthRoutes = {};
+
+export const authScreens = {};

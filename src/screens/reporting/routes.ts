@@ -1,0 +1,3 @@
+export type ReportingRoutes = {};
+
+export const reportingScreens = {};

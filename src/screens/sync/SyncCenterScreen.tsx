@@ -1,0 +1,3 @@
+export function SyncCenterScreen() {
+  return null;
+}
