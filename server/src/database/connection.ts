@@ -2,6 +2,7 @@ import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import type { PgDatabase } from 'drizzle-orm/pg-core';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import type { Connection } from './statements';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 /** An open write transaction holds back every pull cursor, so an idle one is ended. */
@@ -17,9 +18,17 @@ export function connectDatabase(databaseUrl: string, logger: Logger) {
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+    // Compiling a statement takes longer than any statement of this server runs.
+    options: '-c jit=off',
   });
   pool.on('error', error =>
     logger.warn({ reason: error.message }, 'Idle PostgreSQL connection failed'),
   );
-  return drizzle({ client: pool, casing: 'snake_case' });
+  // A connection that fails while checked out rejects its query, and also emits this event.
+  pool.on('connect', connection => connection.on('error', () => {}));
+  return createExecutor(pool);
+}
+
+export function createExecutor<Client extends Connection>(client: Client) {
+  return drizzle({ client, casing: 'snake_case' });
 }

@@ -1,6 +1,10 @@
 import pg from 'pg';
 import type { ApiError } from '../errors';
 
+export function isUniqueViolation(error: unknown): boolean {
+  return error instanceof pg.DatabaseError && error.code === '23505';
+}
+
 /**
  * Awaits `operation` and turns the violation of a named constraint into its API error. Unlike a
  * check before the write, a constraint also holds under concurrent requests.

@@ -17,7 +17,7 @@ const SECURITY_BY_ACCESS: Record<Access, Record<string, string[]>[]> = {
   apiKey: [{ apiKey: [] }],
 };
 
-function describeJson(schema: z.ZodType) {
+export function describeJson(schema: z.ZodType) {
   return { content: { 'application/json': { schema } } };
 }
 

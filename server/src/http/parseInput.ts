@@ -12,10 +12,14 @@ export function parseInput<Schema extends z.ZodType>(
   if (parsed.success) {
     return parsed.data;
   }
-  const details = parsed.error.issues
+  throw createInputError(parsed.error);
+}
+
+export function createInputError({ issues }: z.ZodError): ApiError {
+  const details = issues
     .slice(0, MAX_DETAIL_COUNT)
     .map(({ path, message }) => ({ field: path.join('.') || 'body', message }));
-  throw new ApiError(
+  return new ApiError(
     'invalid_input',
     details.map(({ field, message }) => `${field}: ${message}`).join('; '),
     details,

@@ -39,6 +39,13 @@ export const calendarDateSchema = z
   .string()
   .refine(isCalendarDate, 'must be an existing date as YYYY-MM-DD')
   .meta({ format: 'date' });
+/** For requests. The bounds keep out years and offsets that PostgreSQL refuses. */
+export const instantSchema = z.iso
+  .datetime({ offset: true })
+  .regex(
+    /^(19|2\d)\d\d-.{1,30}(Z|[+-](0\d|1[0-5]):\d\d)$/,
+    'must be in the years 1900 to 2999, at most 15 hours from UTC',
+  );
 export const latitudeSchema = z.number().min(-90).max(90);
 export const longitudeSchema = z.number().min(-180).max(180);
 export const expectedVersionSchema = z.int32().min(1).optional();

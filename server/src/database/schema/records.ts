@@ -69,6 +69,7 @@ function defineRecordConstraints(
       users,
     ),
     index(`${tableName}_activity_index`).on(table.activityId, table.updatedAt),
+    index(`${tableName}_user_index`).on(table.userId, table.updatedAt),
   ];
 }
 

@@ -2,15 +2,18 @@ import { ACTIVITY_STATUSES, USER_ROLES } from '@waypost/domain';
 import { z } from 'zod';
 import {
   createTextSchema,
+  instantSchema,
   localeSchema,
   timestampSchema,
 } from '../../http/schemas';
 import { templateFieldSchema } from '../templates/fieldSchemas';
 
 export const pullQuerySchema = z.object({
-  since: z.iso.datetime({ offset: true }).optional(),
+  since: instantSchema.optional(),
+  /** The most activities, records and totals that one page holds together. */
+  pageSize: z.coerce.number().int().min(1).max(5000).default(1000),
   pageToken: z.string().max(1000).optional(),
-  scopeHash: z.string().max(100).optional(),
+  scopeHash: createTextSchema(100).optional(),
   /** The phone's report, sent with the first page of each cycle. */
   unsentCount: z.coerce.number().int().min(0).max(1_000_000).optional(),
   deviceName: createTextSchema(120).optional(),
@@ -151,3 +154,6 @@ export const pullPageSchema = z
       .optional(),
   })
   .meta({ id: 'PullPage' });
+
+export type PullQuery = z.output<typeof pullQuerySchema>;
+export type PullPage = z.output<typeof pullPageSchema>;
