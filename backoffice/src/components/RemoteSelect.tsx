@@ -94,7 +94,7 @@ export function RemoteSelect({
         setTypedText('');
       }}
       onChange={(id, option) => {
-        setChosenOption(id ? option : undefined);
+        setChosenOption(option ?? undefined);
         props.onChange?.(id, option);
       }}
     />

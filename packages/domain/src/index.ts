@@ -1,3 +1,4 @@
+export * from './activityPlanning';
 export * from './activityStatus';
 export * from './attachments';
 export * from './calendarDate';
@@ -11,4 +12,5 @@ export * from './resultValidation';
 export * from './search';
 export * from './signIn';
 export * from './template';
+export * from './templateValidation';
 export * from './timeEntry';

@@ -1,5 +1,6 @@
 import { defineRoute } from '../../http/defineRoute';
 import { createPageSchema, idParamsSchema } from '../../http/schemas';
+import { projectOverviewRoutes } from './overviewRoutes';
 import {
   newProjectSchema,
   projectChangesSchema,
@@ -15,6 +16,7 @@ import {
 } from './service';
 
 export const projectRoutes = [
+  ...projectOverviewRoutes,
   defineRoute(
     {
       method: 'get',

@@ -9,6 +9,7 @@ import {
 } from '../../errors';
 import { insertAuditLogs } from '../audit/repository';
 import type { Actor } from '../auth/sessionService';
+import { getAuditAction, resolveArchivedAt } from './archiving';
 import {
   deleteProject,
   findProject,
@@ -83,13 +84,6 @@ export function createProject(
   });
 }
 
-function getAuditAction(archived: boolean | undefined) {
-  if (archived === undefined) {
-    return 'edit';
-  }
-  return archived ? 'archive' : 'restore';
-}
-
 export function editProject(
   context: AppContext,
   actor: Actor,
@@ -102,10 +96,9 @@ export function editProject(
       'Project',
     );
     assertVersion(stored, expectedVersion);
-    const isArchived = archived ?? stored.archivedAt !== null;
     const changes = {
       ...fields,
-      archivedAt: isArchived ? (stored.archivedAt ?? context.getNow()) : null,
+      archivedAt: resolveArchivedAt(stored, archived, context.getNow()),
       searchText: normalizeSearchText(fields.name ?? stored.name),
       version: stored.version + 1,
     };

@@ -1,0 +1,3 @@
+export const MIN_PLANNED_HOURS = 0.01;
+export const MAX_BULK_ACTIVITY_COUNT = 10_000;
+export const MAX_DATE_SHIFT_DAY_COUNT = 3650;
