@@ -8,23 +8,34 @@ import { reportsRoutes } from './features/reports/routes';
 import { settingsRoutes } from './features/settings/routes';
 import { teamsRoutes } from './features/teams/routes';
 import { templatesRoutes } from './features/templates/routes';
-import { Shell } from './shell/Shell';
+import { NotFoundPage, RouteErrorPage } from './shell/errorPages';
+import { Shell, StartupLoader } from './shell/Shell';
 
 /** Each feature lists its pages with `lazy`, so a page's code loads when it is opened. */
+const pageRoutes: RouteObject[] = [
+  { index: true, element: <Navigate to="/monitor" replace /> },
+  ...monitorRoutes,
+  ...projectsRoutes,
+  ...activitiesRoutes,
+  ...teamsRoutes,
+  ...templatesRoutes,
+  ...reportsRoutes,
+  ...exchangeRoutes,
+  ...settingsRoutes,
+  { path: '*', Component: NotFoundPage },
+];
+
 export const routes: RouteObject[] = [
-  ...authRoutes,
   {
-    Component: Shell,
+    ErrorBoundary: RouteErrorPage,
+    HydrateFallback: StartupLoader,
     children: [
-      { index: true, element: <Navigate to="/monitor" replace /> },
-      ...monitorRoutes,
-      ...projectsRoutes,
-      ...activitiesRoutes,
-      ...teamsRoutes,
-      ...templatesRoutes,
-      ...reportsRoutes,
-      ...exchangeRoutes,
-      ...settingsRoutes,
+      ...authRoutes,
+      {
+        Component: Shell,
+        // The inner boundary keeps the sidebar on screen when a page fails.
+        children: [{ ErrorBoundary: RouteErrorPage, children: pageRoutes }],
+      },
     ],
   },
 ];
