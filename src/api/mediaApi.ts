@@ -55,16 +55,10 @@ function parseJson(text: string): unknown {
   }
 }
 
-/** Returns the `remoteKey` in the body of a 2xx response, if there is one. */
-export function parseUploadResponse({
-  status,
-  body,
-}: Pick<TransferResponse, 'status' | 'body'>): string | undefined {
-  const content = parseJson(body);
+export function assertSuccess({ status, body }: TransferResponse): void {
   if (status < 200 || status >= 300) {
-    throw createResponseError(status, content);
+    throw createResponseError(status, parseJson(body));
   }
-  return (content as { remoteKey?: string } | null)?.remoteKey;
 }
 
 /** Sends the whole file in one request, and resolves to its `remoteKey`. */
@@ -83,7 +77,10 @@ export async function uploadWholeFile(
         mime,
       }),
   );
-  const remoteKey = parseUploadResponse(response);
+  assertSuccess(response);
+  const { remoteKey } = (parseJson(response.body) ?? {}) as {
+    remoteKey?: string;
+  };
   if (!remoteKey) {
     throw createForeignResponseError();
   }

@@ -42,7 +42,7 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
     `create table outbox (${QUEUE_COLUMNS}, recordId text not null unique, recordType text not null)`,
     'create index outboxByActivity on outbox (activityId)',
     `create table uploads (${QUEUE_COLUMNS}, attachmentId text not null unique, recordId text not null,
-      uploadUrl text, isCellularAllowed integer not null default 0)`,
+      isCellularAllowed integer not null default 0)`,
     `create table drafts (id text primary key, activityId text not null, type text not null,
       contentJson text not null, updatedAt text not null)`,
     'create table timers (activityId text primary key, startedAt text not null)',

@@ -125,8 +125,6 @@ export interface Tables {
     attemptCount: Generated<number>;
     failureCause: FailureCause | null;
     errorCode: ErrorCode | 'file_missing' | null;
-    /** The address of a resumable upload in progress. */
-    uploadUrl: string | null;
     /** 1 after "Send now" on a video that waits for Wi-Fi. */
     isCellularAllowed: Generated<SqlBoolean>;
   };

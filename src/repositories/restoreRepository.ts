@@ -18,15 +18,12 @@ export async function deleteMirroredRows(
   await transaction.deleteFrom('activityTotals').execute();
 }
 
-/**
- * Queues every record ahead of those that are queued already. Completion requests go last, because
- * the server accepts one only for an activity in progress.
- */
+/** Queues every record, oldest first, ahead of those that are queued already. */
 export async function enqueueAllRecords(transaction: Database): Promise<void> {
   await transaction.updateTable('outbox').set(PENDING_COLUMNS).execute();
   await sql`insert into outbox (sequence, recordType, recordId, activityId)
     select (select coalesce(min(sequence), 0) from outbox)
-        - row_number() over (order by type = 'completion_request' desc, createdAt desc),
+        - row_number() over (order by createdAt desc),
       type, id, activityId
     from (
       select 'time_entry' as type, id, activityId, createdAt from timeEntries

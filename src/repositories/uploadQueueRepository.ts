@@ -15,7 +15,6 @@ export function listReadyUploads(database: Database) {
       'sequence',
       'attachmentId',
       'attemptCount',
-      'uploadUrl',
       'isCellularAllowed',
       'localPath',
       'mime',
@@ -54,18 +53,21 @@ export async function updateUpload(
 
 /**
  * The functions that record a request's outcome take the row's `sequence`. A restored server gives
- * every row a new one, which voids the outcome of a request that was in flight.
+ * every row a new one, which voids the outcome of a request that was in flight. This one returns the
+ * new `attemptCount`.
  */
 export async function countFailedUpload(
   database: Database,
   sequence: number,
   maxAttemptCount: number,
-): Promise<void> {
-  await database
+): Promise<number> {
+  const upload = await database
     .updateTable('uploads')
     .set(createFailedAttemptColumns(maxAttemptCount))
     .where('sequence', '=', sequence)
-    .execute();
+    .returning('attemptCount')
+    .executeTakeFirst();
+  return upload?.attemptCount ?? 1;
 }
 
 export async function rejectUpload(
@@ -75,7 +77,7 @@ export async function rejectUpload(
 ): Promise<void> {
   await database
     .updateTable('uploads')
-    .set({ failureCause: 'rejected', errorCode, uploadUrl: null })
+    .set({ failureCause: 'rejected', errorCode })
     .where('sequence', '=', sequence)
     .execute();
 }

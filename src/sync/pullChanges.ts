@@ -41,10 +41,13 @@ async function createPhoneReport({ database, services }: SyncContext) {
  * Pulls every page, continuing an interrupted pull from its stored page token. Resolves to whether
  * another cycle is needed, because records were requeued or the first pages are from an earlier cycle.
  */
-export async function pullChanges(context: SyncContext): Promise<boolean> {
+export async function pullChanges(
+  context: SyncContext,
+  pageSize: number | undefined,
+): Promise<boolean> {
   const { database, userId } = context;
   const state = await getSyncState(database);
-  const query = { since: state.cursor, scopeHash: state.scopeHash };
+  const query = { since: state.cursor, scopeHash: state.scopeHash, pageSize };
   const isResumed = state.pageToken !== undefined;
   let hasChanges = isResumed;
   try {
@@ -65,7 +68,7 @@ export async function pullChanges(context: SyncContext): Promise<boolean> {
     if (state.databaseEpoch && state.databaseEpoch !== page.databaseEpoch) {
       hasChanges = true;
       await resetForRestoredServer(context, page.databaseEpoch);
-      await pullChanges(context);
+      await pullChanges(context, pageSize);
       return true;
     }
     hasChanges ||= hasRows(page) || page.visibleActivityIds !== undefined;

@@ -12,6 +12,8 @@ import {
 
 /** Bounds the follow-up rounds of one cycle, whatever the server answers. */
 const MAX_ROUND_COUNT = 3;
+/** After a failed pull, each page is small enough to arrive within the timeout on a 2G link. */
+const SMALL_PAGE_SIZE = 200;
 
 async function loadStatus({ database, services, status }: SyncContext) {
   const { lastSyncAt = null, serverTime } = await getSyncState(database);
@@ -32,7 +34,10 @@ export function createRecordCycle(
 
   async function attemptPull(): Promise<boolean> {
     try {
-      const isRoundNeeded = await pullChanges(context);
+      const isRoundNeeded = await pullChanges(
+        context,
+        failedPullCount > 0 ? SMALL_PAGE_SIZE : undefined,
+      );
       failedPullCount = 0;
       retries.cancelDelay('pull');
       return isRoundNeeded;

@@ -1,5 +1,5 @@
-import { getAttachmentKind, type ErrorCode } from '@waypost/domain';
-import { uploadWholeFile, type LocalFile } from '../api/mediaApi';
+import type { ErrorCode } from '@waypost/domain';
+import type { LocalFile } from '../api/mediaApi';
 import { hasErrorCode, RequestError } from '../api/requestError';
 import {
   acknowledgeUpload,
@@ -9,6 +9,7 @@ import {
   type QueuedUpload,
 } from '../repositories/uploadQueueRepository';
 import { MAX_ATTEMPT_COUNT } from './retrySchedule';
+import { isNetworkAllowed, isResumable, sendFile } from './sendFile';
 import {
   isSendingPossible,
   reportFailure,
@@ -24,12 +25,10 @@ const REJECTION_CODES: ErrorCode[] = [
 ];
 
 function isUploadDue(context: SyncContext, upload: QueuedUpload): boolean {
-  const isWaitingForWifi =
-    getAttachmentKind(upload.mime) === 'video' &&
-    !upload.isCellularAllowed &&
-    context.isVideoWifiOnly() &&
-    !context.services.network.getState().isWifi;
-  return !isWaitingForWifi && !context.retries.isWaiting(upload.attachmentId);
+  return (
+    isNetworkAllowed(context, upload) &&
+    !context.retries.isWaiting(upload.attachmentId)
+  );
 }
 
 async function handleFailure(
@@ -48,8 +47,12 @@ async function handleFailure(
   ) {
     await rejectUpload(database, upload.sequence, 'checksum_mismatch');
   } else if (isSendingPossible(context)) {
-    await countFailedUpload(database, upload.sequence, MAX_ATTEMPT_COUNT);
-    retries.scheduleRetry(upload.attachmentId, upload.attemptCount + 1);
+    const attemptCount = await countFailedUpload(
+      database,
+      upload.sequence,
+      MAX_ATTEMPT_COUNT,
+    );
+    retries.scheduleRetry(upload.attachmentId, attemptCount);
   }
 }
 
@@ -69,15 +72,11 @@ async function attemptUpload(
     return false;
   }
   const file = { attachmentId, path: localPath, mime, bytes };
-  const reportProgress = (sentBytes: number) =>
-    status.setState({
-      activeUpload: { attachmentId, sentBytes: Math.min(sentBytes, bytes) },
-    });
   try {
-    reportProgress(0);
-    const remoteKey = await context.session.authorize(connection =>
-      uploadWholeFile(connection, file, reportProgress),
-    );
+    const remoteKey = await sendFile(context, upload, file);
+    if (!remoteKey) {
+      return false;
+    }
     await database
       .transaction()
       .execute(transaction =>
@@ -101,7 +100,12 @@ export async function uploadFiles(context: SyncContext): Promise<boolean> {
   let hasUploaded = false;
   while (isSendingPossible(context)) {
     const uploads = await listReadyUploads(context.database);
-    const upload = uploads.find(candidate => isUploadDue(context, candidate));
+    const dueUploads = uploads.filter(candidate =>
+      isUploadDue(context, candidate),
+    );
+    // Small files go first, so that a video does not hold back a day's photos.
+    const upload =
+      dueUploads.find(({ bytes }) => !isResumable(bytes)) ?? dueUploads[0];
     if (!upload) {
       break;
     }

@@ -3,11 +3,15 @@ import { downloadFile, uploadFile } from './media';
 import { pullChanges } from './pull';
 import { pushItems } from './push';
 import { createEmptyResponse, createErrorResponse } from './responses';
+import { handleResumableUpload } from './resumableUpload';
 import { createSeedingHelpers } from './seeding';
 import { createStore } from './store';
 
 async function routePhoneRequest({ store, switches }, session, request) {
   const { pathname, searchParams } = new URL(request.url);
+  if (pathname.startsWith('/media/uploads')) {
+    return handleResumableUpload(store, session, request);
+  }
   switch (pathname) {
     case '/auth/sign-out':
       session.isRevoked = true;

@@ -15,7 +15,7 @@ export function storeFile(store, attachment, content) {
   }
   store.filesByAttachmentId.set(attachment.id, content);
   store.change(attachment, { remoteKey: `media/${attachment.id}` });
-  return createJsonResponse({ remoteKey: attachment.remoteKey });
+  return createJsonResponse({ remoteKey: attachment.remoteKey }, 201);
 }
 
 export async function uploadFile(store, session, request) {
