@@ -1,3 +1,19 @@
-export type ReportingRoutes = {};
+import type { RecordType } from '../../database/tables';
+import type { DisplayedFile } from '../../hooks/useAttachmentUri';
+
+interface ReportFormParams {
+  activityId: string;
+  /** Without it, the form resumes the activity's latest draft or starts empty. */
+  draftId?: string;
+  correctedRecordId?: string;
+}
+
+export type ReportingRoutes = {
+  NewUpdate: ReportFormParams;
+  ResultForm: ReportFormParams;
+  RecordDetail: { recordId: string; recordType: RecordType };
+  PhotoViewer: { photos: DisplayedFile[]; initialIndex: number };
+  Storage: undefined;
+};
 
 export const reportingScreens = {};
