@@ -1,0 +1,52 @@
+import '@mantine/charts/styles.layer.css';
+import { BarChart } from '@mantine/charts';
+import { useDirection } from '@mantine/core';
+import { spacing } from '@waypost/design-tokens';
+import { formatCalendarDate } from '@waypost/domain';
+import { useTranslation } from 'react-i18next';
+import { useFormatters } from '../../hooks/useFormatters';
+
+interface DailyTimeChartProps {
+  days: { date: string; minutes: number }[];
+}
+
+export function DailyTimeChart({ days }: DailyTimeChartProps) {
+  const { t, i18n } = useTranslation();
+  const { formatHours, formatNumber } = useFormatters();
+  const isRightToLeft = useDirection().dir === 'rtl';
+  const data = days.map(({ date, minutes }) => ({
+    day: formatCalendarDate(date, i18n.language, {
+      day: 'numeric',
+      month: 'short',
+    }),
+    hours: minutes / 60,
+  }));
+  return (
+    <BarChart
+      h="100%"
+      dir="ltr"
+      data={data}
+      dataKey="day"
+      series={[
+        {
+          name: 'hours',
+          label: t('monitor.summary.hoursLogged'),
+          color: 'var(--tone-info-accent)',
+        },
+      ]}
+      valueFormatter={formatHours}
+      tickLine="none"
+      gridAxis="none"
+      textColor="var(--color-textMuted)"
+      barProps={{ radius: [spacing.xs, spacing.xs, 0, 0] }}
+      barChartProps={{ title: t('monitor.chart.title'), barCategoryGap: '12%' }}
+      xAxisProps={{ minTickGap: spacing.xxxl, reversed: isRightToLeft }}
+      yAxisProps={{
+        width: 'auto',
+        tickCount: 3,
+        tickFormatter: formatNumber,
+        orientation: isRightToLeft ? 'right' : 'left',
+      }}
+    />
+  );
+}
