@@ -25,7 +25,7 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
       primary key (id, version))`,
     `create table timeEntries (${RECORD_COLUMNS}, ${VOID_COLUMNS}, date text not null,
       minutes integer not null, note text not null, enteredById text, entryReason text)`,
-    'create index timeEntriesByActivity on timeEntries (activityId, userId)',
+    'create index timeEntriesByActivity on timeEntries (activityId, userId, voidedAt, minutes, id)',
     'create index timeEntriesByDate on timeEntries (userId, date)',
     `create table updates (${RECORD_COLUMNS}, ${VOID_COLUMNS}, body text not null,
       attachmentIdsJson text not null, declarationAccepted integer not null, declarationText text,
@@ -45,7 +45,7 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
       isCellularAllowed integer not null default 0)`,
     `create table drafts (id text primary key, activityId text not null, type text not null,
       contentJson text not null, updatedAt text not null)`,
-    'create table timers (activityId text primary key, startedAt text not null)',
+    'create table timers (activityId text primary key, startedAt text not null, stoppedAt text)',
     'create table syncState (key text primary key, value text not null)',
   ],
 ];

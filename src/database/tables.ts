@@ -136,6 +136,6 @@ export interface Tables {
     updatedAt: string;
   };
   /** At most one row. */
-  timers: { activityId: string; startedAt: string };
+  timers: { activityId: string; startedAt: string; stoppedAt: string | null };
   syncState: { key: string; value: string };
 }
