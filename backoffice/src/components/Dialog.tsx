@@ -11,11 +11,21 @@ export interface DialogProps {
   children: ReactNode;
 }
 
+/** A menu closes with its click, so its button stands for its items. */
+function findOpener() {
+  const menuButtonId = document.activeElement
+    ?.closest('[role="menu"]')
+    ?.getAttribute('aria-labelledby');
+  return menuButtonId
+    ? document.getElementById(menuButtonId)
+    : document.activeElement;
+}
+
 /** Open while it is mounted, so each opening starts with fresh state. */
 export function Dialog({ title, size = 'md', onClose, children }: DialogProps) {
   const { t } = useTranslation();
   // Mantine returns focus only when `opened` turns false, not on unmount.
-  const [opener] = useState(document.activeElement);
+  const [opener] = useState(findOpener);
   useEffect(
     () => () => {
       if (opener instanceof HTMLElement) {

@@ -63,7 +63,10 @@ export function TeamSelect({
               params: { query: { ...query, projectId } },
             }),
           )
-        ).items.map(toOption)
+        ).items.map(team => ({
+          ...toOption(team),
+          description: projectId ? undefined : team.projectName,
+        }))
       }
       fetchOption={async id =>
         toOption(

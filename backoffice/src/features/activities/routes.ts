@@ -1,3 +1,10 @@
 import type { RouteObject } from 'react-router';
 
-export const activitiesRoutes: RouteObject[] = [];
+export const activitiesRoutes: RouteObject[] = [
+  {
+    path: '/activities',
+    lazy: {
+      Component: async () => (await import('./ActivitiesPage')).ActivitiesPage,
+    },
+  },
+];
