@@ -14,7 +14,7 @@ const symbol = `${post}${sign}${checkMark}`;
 const fill = `fill="${colors.light.primary}"`;
 
 /** The logo is 64 units wide. `margin` adds units on each side. */
-function render(content: string, sizePx: number, margin = 0) {
+function renderSvg(content: string, sizePx: number, margin = 0) {
   const viewBox = [-margin, -margin, 64 + 2 * margin, 64 + 2 * margin];
   return sharp(
     Buffer.from(
@@ -35,27 +35,30 @@ const silhouette = `<mask id="m">${post}${sign}${checkMark?.replace(/stroke="[^"
 
 for (const [density, scale] of Object.entries(ANDROID_SCALES)) {
   const images = {
-    ic_launcher: render(`${tile}${symbol}`, 48 * scale, 3),
-    ic_launcher_foreground: render(symbol, 108 * scale, ADAPTIVE_MARGIN),
-    ic_launcher_monochrome: render(silhouette, 108 * scale, ADAPTIVE_MARGIN),
+    ic_launcher: renderSvg(`${tile}${symbol}`, 48 * scale, 3),
+    ic_launcher_foreground: renderSvg(symbol, 108 * scale, ADAPTIVE_MARGIN),
+    ic_launcher_monochrome: renderSvg(silhouette, 108 * scale, ADAPTIVE_MARGIN),
   };
   for (const [name, image] of Object.entries(images)) {
     await writePng(`${ANDROID_RESOURCES}/mipmap-${density}/${name}.png`, image);
   }
   await writePng(
     `${ANDROID_RESOURCES}/drawable-${density}/launch_logo.png`,
-    render(`${tile}${symbol}`, LAUNCH_LOGO_POINTS * scale),
+    renderSvg(`${tile}${symbol}`, LAUNCH_LOGO_POINTS * scale),
   );
 }
 
 // The App Store refuses an icon that has an alpha channel; iOS rounds the corners.
 await writePng(
   `${IOS_ASSETS}/AppIcon.appiconset/icon.png`,
-  render(`<rect width="64" height="64" ${fill}/>${symbol}`, 1024).removeAlpha(),
+  renderSvg(
+    `<rect width="64" height="64" ${fill}/>${symbol}`,
+    1024,
+  ).removeAlpha(),
 );
 for (const scale of [2, 3]) {
   await writePng(
     `${IOS_ASSETS}/LaunchLogo.imageset/logo@${scale}x.png`,
-    render(`${tile}${symbol}`, LAUNCH_LOGO_POINTS * scale),
+    renderSvg(`${tile}${symbol}`, LAUNCH_LOGO_POINTS * scale),
   );
 }

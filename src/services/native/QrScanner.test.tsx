@@ -10,7 +10,7 @@ jest.mock('react-native-vision-camera', () => ({
 
 const props = { isActive: true, onScan: jest.fn(), onUnavailable: jest.fn() };
 
-function scan(value) {
+function scanCode(value) {
   Camera.mock.lastCall[0].codeScanner.onCodeScanned([{ type: 'qr', value }]);
 }
 
@@ -22,17 +22,17 @@ beforeEach(() => {
 
 it('reports only the first readable scan', () => {
   render(<QrScanner {...props} />);
-  [undefined, 'first', 'second'].forEach(scan);
+  [undefined, 'first', 'second'].forEach(scanCode);
   expect(props.onScan.mock.calls).toEqual([['first']]);
 });
 
 it('scans again after it is reactivated', () => {
   const { rerender } = render(<QrScanner {...props} />);
-  scan('first');
+  scanCode('first');
   rerender(<QrScanner {...props} isActive={false} />);
-  scan('ignored');
+  scanCode('ignored');
   rerender(<QrScanner {...props} />);
-  scan('second');
+  scanCode('second');
   expect(props.onScan.mock.calls).toEqual([['first'], ['second']]);
 });
 

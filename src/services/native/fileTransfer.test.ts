@@ -104,6 +104,13 @@ it('resolves a refusal, with lower-case header names', async () => {
   });
 });
 
+it('rejects a response without a status', async () => {
+  mockServer(() => ({ body: '' }));
+  await expect(transfer.uploadMultipart(createRequest())).rejects.toThrow(
+    'without an HTTP status',
+  );
+});
+
 it('reports the bytes sent', async () => {
   mockServer(() => ({ status: 201 }));
   const request = createRequest();

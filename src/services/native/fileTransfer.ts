@@ -30,13 +30,18 @@ async function runTask(
   const cancelTask = () => void task.cancel();
   signal.addEventListener('abort', cancelTask);
   try {
-    return await task;
+    const response = await task;
+    // Android delivers the status in a separate event, which can arrive too late.
+    if (!response.info().status) {
+      throw new Error('The transfer ended without an HTTP status');
+    }
+    return response;
   } finally {
     signal.removeEventListener('abort', cancelTask);
   }
 }
 
-async function upload(
+async function sendBody(
   method: 'POST' | 'PATCH',
   { url, headers, signal, onProgress }: TransferRequest,
   body: string | Record<string, string>[],
@@ -81,7 +86,7 @@ export function createFileTransfer(): FileTransfer {
         ...request.headers,
         'Content-Type': 'multipart/form-data',
       };
-      return upload('POST', { ...request, headers }, [
+      return sendBody('POST', { ...request, headers }, [
         ...Object.entries(request.fields).map(([name, data]) => ({
           name,
           data,
@@ -106,7 +111,7 @@ export function createFileTransfer(): FileTransfer {
             `The slice ${start}-${end} of ${path} has ${size} bytes`,
           );
         }
-        return upload('PATCH', request, BlobUtil.wrap(slicePath));
+        return sendBody('PATCH', request, BlobUtil.wrap(slicePath));
       }),
 
     downloadFile: ({ url, headers, path, signal, onProgress }) =>

@@ -11,7 +11,7 @@ jest.mock('react-native-background-fetch', () => ({
 
 const crashReporter = { reportError: jest.fn() };
 
-function subscribe(task) {
+function subscribeTask(task) {
   const unsubscribe =
     createLifecycleService(crashReporter).onBackgroundFetch(task);
   const [options, onEvent, onTimeout] = BackgroundFetch.configure.mock.lastCall;
@@ -30,7 +30,7 @@ it('ignores the inactive state of iOS', () => {
 });
 
 it('asks for background time also after the app is closed', () => {
-  expect(subscribe(jest.fn()).options).toMatchObject({
+  expect(subscribeTask(jest.fn()).options).toMatchObject({
     minimumFetchInterval: 15,
     enableHeadless: true,
     stopOnTerminate: false,
@@ -39,13 +39,13 @@ it('asks for background time also after the app is closed', () => {
 
 it('reports a failed task and still finishes', async () => {
   const error = new Error('Sync failed');
-  await subscribe(() => Promise.reject(error)).onEvent('fetch');
+  await subscribeTask(() => Promise.reject(error)).onEvent('fetch');
   expect(crashReporter.reportError).toHaveBeenCalledWith(error);
   expect(BackgroundFetch.finish).toHaveBeenCalledWith('fetch');
 });
 
 it('finishes a running task only at the timeout', () => {
-  const { onEvent, onTimeout } = subscribe(() => new Promise(() => {}));
+  const { onEvent, onTimeout } = subscribeTask(() => new Promise(() => {}));
   onEvent('fetch');
   expect(BackgroundFetch.finish).not.toHaveBeenCalled();
   onTimeout('fetch');
@@ -54,7 +54,7 @@ it('finishes a running task only at the timeout', () => {
 
 it('does not run a task that unsubscribed', async () => {
   const task = jest.fn();
-  const { unsubscribe, onEvent } = subscribe(task);
+  const { unsubscribe, onEvent } = subscribeTask(task);
   unsubscribe();
   await onEvent('fetch');
   expect(task).not.toHaveBeenCalled();
