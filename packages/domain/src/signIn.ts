@@ -25,3 +25,7 @@ export function parseQrPayload(payload: string): QrCredential | null {
     /^waypost:([\w-]+)@(https?:\/\/\S+)$/.exec(payload) ?? [];
   return qrToken && serverUrl ? { qrToken, serverUrl } : null;
 }
+
+export function isEmail(text: string): boolean {
+  return /^[^\s@]+@[^\s@]+$/.test(text);
+}

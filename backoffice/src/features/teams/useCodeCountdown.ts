@@ -1,0 +1,25 @@
+import { useInterval } from '@mantine/hooks';
+import { ACCESS_CODE_LIFETIME_MS } from '@waypost/domain';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+const SECOND_MS = 1_000;
+
+/** Counts from `requestedAt`, by the browser's clock, so a clock that differs from the server's does not matter. */
+export function useCodeCountdown(requestedAt: number) {
+  const { i18n } = useTranslation();
+  const [now, setNow] = useState(Date.now);
+  useInterval(() => setNow(Date.now()), SECOND_MS, { autoInvoke: true });
+  const remainingMs = Math.max(
+    0,
+    ACCESS_CODE_LIFETIME_MS - Math.max(0, now - requestedAt),
+  );
+  return {
+    isExpired: remainingMs === 0,
+    remainingTime: new Date(remainingMs).toLocaleTimeString(i18n.language, {
+      minute: '2-digit',
+      second: '2-digit',
+      timeZone: 'UTC',
+    }),
+  };
+}
