@@ -1,3 +1,16 @@
 import type { RouteObject } from 'react-router';
 
-export const templatesRoutes: RouteObject[] = [];
+async function loadTemplatePage() {
+  return { Component: (await import('./TemplatePage')).TemplatePage };
+}
+
+export const templatesRoutes: RouteObject[] = [
+  {
+    path: '/templates',
+    lazy: async () => ({
+      Component: (await import('./TemplatesPage')).TemplatesPage,
+    }),
+  },
+  { path: '/templates/new', lazy: loadTemplatePage },
+  { path: '/templates/:id', lazy: loadTemplatePage },
+];
