@@ -21,6 +21,7 @@ export async function runBackgroundSync(services: Services): Promise<void> {
   const { synchronizer } = createUserContext(app, session, database, () => {});
   try {
     await synchronizer.syncNow();
+    await synchronizer.waitUntilIdle();
   } finally {
     await synchronizer.stop();
     await database.destroy();

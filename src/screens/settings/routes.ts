@@ -1,3 +1,5 @@
-export type SettingsRoutes = {};
+import { AboutScreen } from './AboutScreen';
 
-export const settingsScreens = {};
+export type SettingsRoutes = { About: undefined };
+
+export const settingsScreens = { About: AboutScreen };

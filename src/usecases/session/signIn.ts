@@ -1,12 +1,10 @@
-import { fetchPhoneSession } from '../../api/authApi';
+import { fetchPhoneSession, type Credential } from '../../api/authApi';
 import { saveSession } from '../../repositories/keychainRepository';
 import type { AppContext } from '../appContext';
 import { updatePreferences } from '../updatePreferences';
 import { closeSession } from './closeSession';
 import { restoreSession } from './restoreSession';
 import { startSession } from './startSession';
-
-export type Credential = { email: string; code: string } | { qrToken: string };
 
 /** Also renews an expired session. Another user's unsynced work stays in their own database. */
 export async function signIn(
