@@ -1,18 +1,39 @@
+import { constants } from 'node:zlib';
 import compression from 'compression';
 import express, { type Express } from 'express';
-import helmet from 'helmet';
 import type { AppContext } from './context';
 import { ApiError } from './errors';
 import { createBackofficeRouter } from './http/backoffice';
-import { createErrorHandler } from './http/errorHandler';
+import { handleError } from './http/errorHandler';
+import type { Metrics } from './http/metrics';
+import { createOpenApiDocument } from './http/openApi';
+import { createRequestLogger } from './http/requestLog';
+import { createSecurityHeaders } from './http/securityHeaders';
+import { limitSignInFailures } from './http/signInLimits';
 import { routes } from './routes';
 
-export function createApp(context: AppContext): Express {
+/** Higher levels take twice the time to save a few percent of JSON. */
+const COMPRESSION_LEVEL = 3;
+
+export function createApp(context: AppContext, metrics?: Metrics): Express {
   const app = express();
   app.set('etag', false);
-  app.use(helmet(), compression());
+  app.set('trust proxy', context.config.trustProxy);
+  if (metrics) {
+    app.use(metrics.measureRequest);
+  }
+  app.use(
+    createRequestLogger(context.logger),
+    createSecurityHeaders(context.config),
+    compression({
+      level: COMPRESSION_LEVEL,
+      brotli: {
+        params: { [constants.BROTLI_PARAM_QUALITY]: COMPRESSION_LEVEL },
+      },
+    }),
+  );
 
-  for (const route of routes) {
+  for (const route of limitSignInFailures(context, routes)) {
     const expressPath = route.path.replace(/\{(\w+)\}/g, ':$1');
     app[route.method](expressPath, (request, response) => {
       // Android's HTTP client caches every response that does not forbid it.
@@ -21,6 +42,11 @@ export function createApp(context: AppContext): Express {
     });
   }
 
+  let openApiDocument: object | undefined;
+  app.get('/openapi.json', (_request, response) => {
+    response.json((openApiDocument ??= createOpenApiDocument(routes)));
+  });
+
   app.use(createBackofficeRouter(context.config.backofficeDirectory));
   app.use(request => {
     throw new ApiError(
@@ -28,6 +54,6 @@ export function createApp(context: AppContext): Express {
       `No route for ${request.method} ${request.path}`,
     );
   });
-  app.use(createErrorHandler(context.logger));
+  app.use(handleError);
   return app;
 }

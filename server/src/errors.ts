@@ -46,3 +46,14 @@ export function assertVersion(
     );
   }
 }
+
+/** `cause` is logged, and not sent to the client. */
+export function createUnavailableError(
+  serviceName: string,
+  cause: unknown,
+): ApiError {
+  return Object.assign(
+    new ApiError('service_unavailable', `${serviceName} is unavailable`),
+    { cause },
+  );
+}

@@ -1,37 +1,38 @@
 import { parseArgs } from 'node:util';
 import { z } from 'zod';
-import { parseConfig } from '../config';
-import { createContext } from '../context';
 import { parseInput } from '../http/parseInput';
 import { emailSchema, nameSchema } from '../http/schemas';
 import { createOrganisation } from '../modules/organisation/setupService';
+import { runCommand, withContext } from './runCommand';
 
-const { values } = parseArgs({
-  options: {
-    name: { type: 'string' },
-    email: { type: 'string' },
-    'display-name': { type: 'string' },
-  },
-});
-const options = parseInput(
-  z.object({
-    name: nameSchema,
-    email: emailSchema,
-    'display-name': nameSchema,
-  }),
-  values,
-);
-const context = createContext(parseConfig(process.env));
-
-try {
-  const { url } = await createOrganisation(context, {
-    name: options.name,
-    email: options.email,
-    displayName: options['display-name'],
+await runCommand(async () => {
+  const { values } = parseArgs({
+    options: {
+      name: { type: 'string' },
+      email: { type: 'string' },
+      'display-name': { type: 'string' },
+    },
   });
-  console.log(
-    `Created ${options.name}. Open this one-time link to set the password of ${options.email}:\n${url}`,
+  const {
+    name,
+    email,
+    'display-name': displayName,
+  } = parseInput(
+    z.object({
+      name: nameSchema,
+      email: emailSchema,
+      'display-name': nameSchema,
+    }),
+    values,
   );
-} finally {
-  await context.database.$client.end();
-}
+  await withContext(async context => {
+    const { url } = await createOrganisation(context, {
+      name,
+      email,
+      displayName,
+    });
+    console.log(
+      `Created ${name}. Open this one-time link to set the password of ${email}:\n${url}`,
+    );
+  });
+});

@@ -1,11 +1,22 @@
-import { parseConfig } from '../config';
-import { createContext } from '../context';
 import { startServer } from '../server';
+import { openContext, runCommand } from './runCommand';
 
-const context = createContext(parseConfig(process.env));
-const server = await startServer(context);
-context.logger.info({ port: server.port }, 'Server is listening');
+await runCommand(async () => {
+  const context = await openContext();
+  const { config, logger } = context;
+  await context.mediaStore.checkHealth().catch((error: Error) => {
+    throw new Error(
+      `Cannot use ${config.s3 ? 'S3_BUCKET' : 'MEDIA_DIRECTORY'}: ${error.name}: ${error.message}`,
+    );
+  });
+  const server = await startServer(context);
 
-for (const signal of ['SIGINT', 'SIGTERM']) {
-  process.once(signal, () => void server.stop());
-}
+  let shutdown: Promise<void> | undefined;
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.on(signal, () => {
+      logger.info({ signal }, 'Server is stopping');
+      shutdown ??= runCommand(server.stop);
+    });
+  }
+  logger.info({ port: server.port }, 'Server is listening');
+});

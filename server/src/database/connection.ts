@@ -5,6 +5,7 @@ import type { Logger } from 'pino';
 import type { Connection } from './statements';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+const KEEP_ALIVE_DELAY_MS = 10_000;
 /** An open write transaction holds back every pull cursor, so an idle one is ended. */
 const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
 
@@ -13,22 +14,46 @@ export type Executor = PgDatabase<NodePgQueryResultHKT>;
 
 export type Database = ReturnType<typeof connectDatabase>;
 
-export function connectDatabase(databaseUrl: string, logger: Logger) {
+export function createPool(
+  databaseUrl: string,
+  logger: Logger,
+  options: pg.PoolConfig,
+): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     // Compiling a statement takes longer than any statement of this server runs.
     options: '-c jit=off',
+    ...options,
   });
   pool.on('error', error =>
     logger.warn({ reason: error.message }, 'Idle PostgreSQL connection failed'),
   );
   // A connection that fails while checked out rejects its query, and also emits this event.
   pool.on('connect', connection => connection.on('error', () => {}));
-  return createExecutor(pool);
+  return pool;
 }
 
 export function createExecutor<Client extends Connection>(client: Client) {
   return drizzle({ client, casing: 'snake_case' });
+}
+
+export function connectDatabase(
+  databaseUrl: string,
+  poolSize: number,
+  logger: Logger,
+) {
+  const pool = createPool(databaseUrl, logger, { max: poolSize });
+  const database = createExecutor(pool);
+  // drizzle does not release a connection whose BEGIN fails, so each outage would shrink the pool.
+  database.transaction = async (operation, options) => {
+    const connection = await pool.connect();
+    return createExecutor(connection)
+      .transaction(operation, options)
+      .finally(() => connection.release());
+  };
+  return database;
 }

@@ -24,13 +24,15 @@ export function getBearerToken(request: Request): string | undefined {
 }
 
 /** Browsers state where a request comes from; other clients send neither header. */
-export function assertSameOrigin(request: Request, publicUrl: string): void {
+export function assertSameOrigin(
+  request: Pick<Request, 'headers'>,
+  publicUrl: string,
+): void {
   const { origin, host, 'sec-fetch-site': fetchSite } = request.headers;
   const isSameOrigin = fetchSite
     ? fetchSite === 'same-origin'
     : !origin ||
-      origin === publicUrl ||
-      origin === `${request.protocol}://${host}`;
+      [publicUrl, `http://${host}`, `https://${host}`].includes(origin);
   if (!isSameOrigin) {
     throw new ApiError(
       'cross_site_request',

@@ -9,11 +9,12 @@ import {
 } from './authentication';
 import { readJsonBody } from './jsonBody';
 import { parseInput } from './parseInput';
+import { publishChange } from './publishChange';
 
 type Parsed<Schema> = Schema extends z.ZodType ? z.output<Schema> : undefined;
 
 export interface RouteDescription {
-  method: 'get' | 'post' | 'patch' | 'put' | 'delete';
+  method: 'get' | 'post' | 'patch' | 'put' | 'delete' | 'head' | 'options';
   /** In OpenAPI syntax: `/admin/projects/{id}`. */
   path: string;
   summary: string;
@@ -74,7 +75,10 @@ export function defineRoute<Description extends RouteDescription>(
       description.query && parseInput(description.query, request.query);
     const body =
       description.body &&
-      parseInput(description.body, await readJsonBody(request, response));
+      parseInput(
+        description.body,
+        await readJsonBody(request, response, description.access),
+      );
 
     const output = await handler({
       context,
@@ -85,6 +89,7 @@ export function defineRoute<Description extends RouteDescription>(
       request,
       response,
     } as HandlerInput<Description>);
+    publishChange(context, actor, request, response);
 
     if (description.response) {
       response.status(description.status ?? 200).json(output);

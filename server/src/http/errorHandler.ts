@@ -1,7 +1,9 @@
 import { ERROR_STATUSES } from '@waypost/domain';
 import type { ErrorRequestHandler } from 'express';
-import type { Logger } from 'pino';
-import { ApiError } from '../errors';
+import { isDatabaseOutage } from '../database/outage';
+import { ApiError, createUnavailableError } from '../errors';
+
+const RETRY_AFTER_SECONDS = 5;
 
 function toApiError(error: unknown): ApiError {
   if (error instanceof ApiError) {
@@ -13,24 +15,38 @@ function toApiError(error: unknown): ApiError {
     'status' in error &&
     Number(error.status) < 500
   ) {
-    return new ApiError(
-      error.status === 413 ? 'payload_too_large' : 'malformed_request',
-      error.message,
-    );
+    return error.status === 404
+      ? new ApiError('not_found', 'File not found')
+      : new ApiError(
+          error.status === 413 ? 'payload_too_large' : 'malformed_request',
+          error.message,
+        );
   }
-  return new ApiError('internal_error', 'Internal server error');
+  return isDatabaseOutage(error)
+    ? createUnavailableError('The database', error)
+    : new ApiError('internal_error', 'Internal server error');
 }
 
-export function createErrorHandler(logger: Logger): ErrorRequestHandler {
-  return (error, _request, response, _next) => {
-    const { code, message, details } = toApiError(error);
-    if (code === 'internal_error') {
-      logger.error({ err: error }, 'Request failed');
-    }
-    if (response.headersSent) {
-      response.destroy();
-      return;
-    }
-    response.status(ERROR_STATUSES[code]).json({ code, message, details });
-  };
-}
+export const handleError: ErrorRequestHandler = (
+  error,
+  request,
+  response,
+  _next,
+) => {
+  const { code, message, details } = toApiError(error);
+  const status = ERROR_STATUSES[code];
+  const hasClientLeft = error?.code === 'ERR_STREAM_PREMATURE_CLOSE';
+  if (status >= 500 && !hasClientLeft) {
+    request.log.error({ err: error }, 'Request failed');
+  }
+  if (response.headersSent) {
+    response.destroy();
+    return;
+  }
+  if (status === 503) {
+    response.set('Retry-After', String(RETRY_AFTER_SECONDS));
+  }
+  // A route that was about to send a file may have described it already.
+  response.removeHeader('Content-Disposition');
+  response.status(status).type('json').json({ code, message, details });
+};

@@ -1,4 +1,6 @@
+import { z } from 'zod';
 import { defineRoute } from '../../http/defineRoute';
+import { checkReadiness } from './service';
 
 export const healthRoutes = [
   defineRoute(
@@ -9,5 +11,24 @@ export const healthRoutes = [
       access: 'public',
     },
     async () => {},
+  ),
+  defineRoute(
+    {
+      method: 'get',
+      path: '/health/ready',
+      summary: 'Report that PostgreSQL and the media store answer',
+      access: 'public',
+    },
+    ({ context }) => checkReadiness(context),
+  ),
+  defineRoute(
+    {
+      method: 'get',
+      path: '/client-config',
+      summary: "Get the operator's settings for the back-office",
+      access: 'public',
+      response: z.object({ tileUrl: z.string().nullable() }),
+    },
+    async ({ context }) => ({ tileUrl: context.config.tileUrl }),
   ),
 ];
