@@ -7,6 +7,9 @@ import {
   createCoordinator,
   TEST_PASSWORD,
 } from '../../server/test/support/factories';
+import { createOrganisation } from '../../server/src/modules/organisation/setupService';
+import { DEMO_COORDINATOR } from '../../dev/demo/people';
+import { DEMO_ORGANISATION_NAME, seedDemo } from '../../dev/demo/seedDemo';
 import { startTestServer } from '../../server/test/support/testServer';
 
 export { expect } from '@playwright/test';
@@ -59,5 +62,29 @@ export const test = baseTest.extend({
     const coordinator = await createCoordinator(server);
     await signInToBackoffice(page, coordinator.email);
     await provide(coordinator);
+  },
+
+  demoTeams: [
+    async ({ server }, provide) => {
+      const { email, displayName } = DEMO_COORDINATOR;
+      const link = await createOrganisation(server.context, {
+        name: DEMO_ORGANISATION_NAME,
+        email,
+        displayName,
+      });
+      await provide(await seedDemo(server.url, link.url));
+    },
+    { scope: 'worker', timeout: 180_000 },
+  ],
+
+  /** The demo organisation, with its coordinator signed in on `page`. Tests share it, so they only read it. */
+  demo: async ({ demoTeams: teams, page }, provide) => {
+    await signInToBackoffice(
+      page,
+      DEMO_COORDINATOR.email,
+      DEMO_COORDINATOR.password,
+    );
+    const [leader, worker] = teams[0].members;
+    await provide({ teams, leader, worker });
   },
 });

@@ -5,7 +5,7 @@ import pg from 'pg';
 import { applyMigrations } from '../../src/database/migrate';
 import { resolveServerPath } from '../../src/paths';
 
-function readDatabaseUrl(fileName) {
+function readDatabaseUrl(fileName: string) {
   const path = resolveServerPath(`../${fileName}`);
   return existsSync(path)
     ? parseEnv(readFileSync(path, 'utf8')).DATABASE_URL
@@ -21,13 +21,16 @@ export function getPostgresUrl() {
   );
 }
 
-export function getDatabaseUrl(databaseName) {
-  const url = new URL(getPostgresUrl());
+export function getDatabaseUrl(databaseName: string) {
+  const url = new URL(String(getPostgresUrl()));
   url.pathname = databaseName;
   return url.href;
 }
 
-export async function queryPostgres(statement, parameters = []) {
+export async function queryPostgres(
+  statement: string,
+  parameters: unknown[] = [],
+) {
   const client = new pg.Client(getPostgresUrl());
   await client.connect();
   try {
