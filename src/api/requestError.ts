@@ -2,6 +2,8 @@ import { ERROR_STATUSES, type ErrorCode } from '@waypost/domain';
 
 /** `network` means that no answer came from our server: no connection, a timeout or a foreign response. */
 export class RequestError extends Error {
+  override readonly name = 'RequestError';
+
   constructor(
     readonly code: ErrorCode | 'network',
     message: string,

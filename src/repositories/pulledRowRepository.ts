@@ -20,7 +20,8 @@ export type PulledTable =
   | 'templates'
   | 'users';
 
-const PHONE_OWNED_COLUMNS = ['isVisible', 'localPath'];
+/** The key, and the columns that the phone owns. */
+const INSERT_ONLY_COLUMNS = ['id', 'isVisible', 'localPath'];
 
 function formatAssignment(column: string): string {
   // A page that was read before an upload finished must not undo its acknowledgement.
@@ -38,7 +39,7 @@ export async function upsertPulledRows<Table extends PulledTable>(
   const columns = Object.keys(rows[0] ?? {});
   const selections = columns.map((_column, index) => `value ->> ${index}`);
   const assignments = columns
-    .filter(column => !PHONE_OWNED_COLUMNS.includes(column))
+    .filter(column => !INSERT_ONLY_COLUMNS.includes(column))
     .map(formatAssignment);
   // Without a `where` clause SQLite parses `on conflict` as a join constraint.
   await sql`insert into ${sql.table(table)} (${sql.raw(columns.join())})
@@ -62,7 +63,7 @@ export async function updateActivityVisibility(
     .execute();
 }
 
-/** Deletes other users' records outside the activities that `userId` leads, and returns the paths of their files. */
+/** Deletes other users' records outside the activities that `userId` leads, and returns the ids of their attachments. */
 export async function deleteUnledRecords(
   transaction: Database,
   userId: string,
@@ -84,9 +85,9 @@ export async function deleteUnledRecords(
     await deleteFromTable(table).execute();
   }
   const attachments = await deleteFromTable('attachments')
-    .returning(sql<string | null>`localPath`.as('localPath'))
+    .returning(sql<string>`id`.as('id'))
     .execute();
-  return attachments.flatMap(({ localPath }) => localPath ?? []);
+  return attachments.map(({ id }) => id);
 }
 
 export async function listQueuedContent(

@@ -29,7 +29,7 @@ async function downloadAttachment(
     );
 
   if (size === 'thumbnail') {
-    const path = `${userId}/${attachmentId}-thumbnail.jpg`;
+    const path = `${userId}/${attachmentId}.thumbnail.jpg`;
     if ((await files.getFileSize(path)) === null) {
       await downloadTo(path);
     }
@@ -62,4 +62,19 @@ export function createDownloader(
     downloads.set(key, download);
     return download;
   };
+}
+
+export async function deleteDownloads(
+  { services: { files }, userId }: SyncContext,
+  attachmentIds: string[],
+): Promise<void> {
+  if (attachmentIds.length === 0) {
+    return;
+  }
+  const pathStems = new Set(attachmentIds.map(id => `${userId}/${id}`));
+  for (const { path } of await files.listFiles(userId)) {
+    if (pathStems.has(path.replace(/\..*/, ''))) {
+      await files.deletePath(path);
+    }
+  }
 }

@@ -17,6 +17,7 @@ import {
   saveSyncState,
 } from '../repositories/syncStateRepository';
 import { isClockOffset } from './clockCheck';
+import { deleteDownloads } from './downloadAttachment';
 import type { SyncContext } from './syncContext';
 
 /** Saves the cursor together with everything that depends on having all pages. */
@@ -34,7 +35,7 @@ export async function finishPull(
   const { database, services, userId } = context;
   const now = services.clock.getNow();
   const lastSyncAt = now.toISOString();
-  const obsoletePaths = await database
+  const deletedAttachmentIds = await database
     .transaction()
     .execute(async transaction => {
       await saveSyncState(transaction, {
@@ -58,9 +59,7 @@ export async function finishPull(
     isClockWrong: isClockOffset(now, serverTime),
     isStorageFull: false,
   });
-  for (const path of obsoletePaths) {
-    await services.files.deletePath(path);
-  }
+  await deleteDownloads(context, deletedAttachmentIds);
 }
 
 /** Returns whether any record that was refused with `activity_closed` is pending again. */

@@ -1,4 +1,3 @@
-import { getAttachmentKind } from '@waypost/domain';
 import { uploadWholeFile, type LocalFile } from '../api/mediaApi';
 import { RequestError } from '../api/requestError';
 import {
@@ -11,6 +10,7 @@ import {
   type QueuedUpload,
 } from '../repositories/uploadQueueRepository';
 import type { SyncContext } from './syncContext';
+import { isWaitingForWifi } from './wifiRule';
 
 export function isResumable(bytes: number): boolean {
   return bytes > SLICE_BYTES;
@@ -20,12 +20,10 @@ export function isNetworkAllowed(
   context: SyncContext,
   upload: QueuedUpload,
 ): boolean {
-  return (
-    getAttachmentKind(upload.mime) !== 'video' ||
-    upload.isCellularAllowed === 1 ||
-    !context.isVideoWifiOnly() ||
-    context.services.network.getState().isWifi
-  );
+  return !isWaitingForWifi(upload, {
+    isVideoWifiOnly: context.isVideoWifiOnly(),
+    isWifi: context.services.network.getState().isWifi,
+  });
 }
 
 async function sendSlices(

@@ -146,6 +146,18 @@ function createRecordHelpers(store) {
       }),
     addFile: (attachment, content) =>
       void storeFile(store, attachment, content),
+    /** Returns a function that restores the backup. */
+    createBackup() {
+      const backup = structuredClone(
+        Object.fromEntries(
+          Object.entries(store).filter(
+            ([, value]) => typeof value !== 'function',
+          ),
+        ),
+      );
+      return () =>
+        void Object.assign(store, backup, { databaseEpoch: randomUUID() });
+    },
     voidRecord: (record, voidReason) =>
       store.change(record, {
         voidedAt: store.getNow().toISOString(),
