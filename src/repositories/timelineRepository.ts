@@ -61,11 +61,13 @@ export async function listTimelineRecords(
   return rows;
 }
 
+/** Leaves out the draft of a correction, which has the id of its rejected record. */
 export function listActivityDrafts(database: Database, activityId: string) {
   return database
     .selectFrom('drafts')
     .select(['id', 'type', 'updatedAt'])
     .where('activityId', '=', activityId)
+    .where('id', 'not in', database.selectFrom('outbox').select('recordId'))
     .orderBy('updatedAt', 'desc')
     .execute();
 }

@@ -1,3 +1,17 @@
-export type ActivityRoutes = {};
+import type { CalendarDate } from '@waypost/domain';
+import type { TimeFormTarget } from '../../hooks/useTimeForm';
+import { TimeEntriesScreen } from '../progress/TimeEntriesScreen';
+import { ActivityDetailScreen } from './ActivityDetailScreen';
+import { LogTimeScreen } from './LogTimeScreen';
 
-export const activityScreens = {};
+export type ActivityRoutes = {
+  ActivityDetail: { activityId: string };
+  LogTime: TimeFormTarget & { date?: CalendarDate; minutes?: number };
+  TimeEntries: undefined;
+};
+
+export const activityScreens = {
+  ActivityDetail: ActivityDetailScreen,
+  LogTime: LogTimeScreen,
+  TimeEntries: TimeEntriesScreen,
+};

@@ -1,0 +1,114 @@
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
+import type {
+  TimeFormError,
+  TimeFormValues,
+} from '../../../hooks/timeFormSchema';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useTimeForm, type TimeFormTarget } from '../../../hooks/useTimeForm';
+import { useToday } from '../../../hooks/useToday';
+import type { Activity } from '../../../repositories/activityRepository';
+import type { TimerSegment } from '../../../usecases/timerSegment';
+import { Button } from '../../ui/Button';
+import { Notice } from '../../ui/Notice';
+import { Screen, ScrollContent } from '../../ui/Screen';
+import { TopBar } from '../../ui/TopBar';
+import { IconText } from '../IconText';
+import { NoteField } from '../NoteField';
+import { DiscardWarning } from './DiscardWarning';
+import { DurationCard } from './DurationCard';
+import { EntryDateField } from './EntryDateField';
+import { TimerNotice } from './TimerNotice';
+
+interface TimeFormProps {
+  activity: Activity;
+  target: TimeFormTarget;
+  initialValues: TimeFormValues;
+  onNextSegment: (segment: TimerSegment) => void;
+}
+
+export function TimeForm({
+  activity,
+  target,
+  initialValues,
+  onNextSegment,
+}: TimeFormProps) {
+  const { t } = useTranslation();
+  const { formatDate, formatDuration } = useFormatters();
+  const today = useToday();
+  const scrollRef = useRef<ScrollView>(null);
+  const form = useTimeForm(target, initialValues, onNextSegment);
+  const { values, errors, totalMinutes, loggedMinutesOnDate } = form;
+  const firstError = errors.date ?? errors.minutes;
+  useEffect(() => {
+    if (firstError) {
+      scrollRef.current?.scrollTo({ y: 0 });
+    }
+  }, [firstError]);
+  const translateError = (error?: TimeFormError) =>
+    error &&
+    t(`activities.logTime.errors.${error}`, {
+      duration: formatDuration(loggedMinutesOnDate),
+      date: formatDate(activity.startDate, 'long'),
+    });
+  const saveLabel = totalMinutes
+    ? t('activities.logTime.saveDuration', {
+        duration: formatDuration(totalMinutes),
+      })
+    : t('activities.logTime.save');
+  return (
+    <Screen
+      header={
+        <TopBar
+          variant="form"
+          title={t('activities.actions.LogTime')}
+          subtitle={activity.title}
+        />
+      }
+      footer={
+        <Button
+          label={saveLabel}
+          isLoading={form.isSaving}
+          onPress={form.submitForm}
+        />
+      }
+    >
+      <ScrollContent ref={scrollRef}>
+        {activity.status === 'completed' && (
+          <Notice
+            tone="warning"
+            icon="lock-outline"
+            message={t('activities.logTime.closed')}
+          />
+        )}
+        {target.isFromTimer && <TimerNotice onDiscarded={form.closeForm} />}
+        <EntryDateField
+          date={values.date}
+          activityStartDate={activity.startDate}
+          error={translateError(errors.date)}
+          onChange={date => form.changeValues({ date })}
+        />
+        <DurationCard form={form} error={translateError(errors.minutes)} />
+        <NoteField
+          note={values.note}
+          onChange={note => form.changeValues({ note })}
+        />
+        {totalMinutes && !firstError && !form.isSaving ? (
+          <IconText icon="clock-outline" size="md">
+            {t(
+              values.date === today
+                ? 'activities.logTime.totalToday'
+                : 'activities.logTime.totalOnDate',
+              {
+                duration: formatDuration(loggedMinutesOnDate + totalMinutes),
+                date: formatDate(values.date),
+              },
+            )}
+          </IconText>
+        ) : null}
+      </ScrollContent>
+      <DiscardWarning hasUnsavedEdits={form.hasUnsavedEdits} />
+    </Screen>
+  );
+}
