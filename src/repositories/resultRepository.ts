@@ -2,6 +2,7 @@ import type { ResultValues } from '@waypost/domain';
 import type { Insertable } from 'kysely';
 import type { Database } from '../database/connection';
 import type { Tables } from '../database/tables';
+import { REJECTED_RECORD_IDS } from './activityColumns';
 
 export async function insertResult(
   transaction: Database,
@@ -19,25 +20,19 @@ export async function findResult(database: Database, id: string) {
   return row && { ...row, values: JSON.parse(row.valuesJson) as ResultValues };
 }
 
-/** The server's count for the other users plus the user's own results, so that none counts twice. */
-export async function countTeamResults(
+/** Leaves out voided and rejected results. */
+export async function countOwnResults(
   database: Database,
   activityId: string,
   userId: string,
 ): Promise<number> {
-  const totals = await database
-    .selectFrom('activityTotals')
-    .select('otherUserResultCount')
-    .where('activityId', '=', activityId)
-    .executeTakeFirst();
-  const ownResults = await database
+  const { resultCount } = await database
     .selectFrom('results')
-    .leftJoin('outbox', 'outbox.recordId', 'results.id')
-    .select('id')
-    .where('results.activityId', '=', activityId)
+    .select(({ fn }) => fn.countAll<number>().as('resultCount'))
+    .where('activityId', '=', activityId)
     .where('userId', '=', userId)
     .where('voidedAt', 'is', null)
-    .where('failureCause', 'is not', 'rejected')
-    .execute();
-  return (totals?.otherUserResultCount ?? 0) + ownResults.length;
+    .where('id', 'not in', REJECTED_RECORD_IDS)
+    .executeTakeFirstOrThrow();
+  return resultCount;
 }

@@ -1,4 +1,3 @@
-import { v4 as createUuid } from 'uuid';
 import type { Database } from '../database/connection';
 import {
   insertAttachments,
@@ -13,6 +12,7 @@ import {
 import { enqueueRecord } from '../repositories/outboxRepository';
 import { deleteRejectedRecord } from '../repositories/rejectedRecordRepository';
 import { deleteUnusedFiles } from './deleteUnusedFiles';
+import { createRecordColumns } from './recordColumns';
 import type { UserContext } from './userContext';
 
 export interface ReportInput {
@@ -27,12 +27,7 @@ interface Report extends ReportInput {
   attachments: (ImportedFile & { id: string })[];
   insertRecord: (
     transaction: Database,
-    columns: {
-      id: string;
-      activityId: string;
-      userId: string;
-      createdAt: string;
-    },
+    columns: ReturnType<typeof createRecordColumns>,
   ) => Promise<void>;
 }
 
@@ -63,13 +58,8 @@ export async function saveReport(
     insertRecord,
   }: Report,
 ): Promise<string | null> {
-  const { database, services, synchronizer, user } = context;
-  const record = {
-    id: createUuid(),
-    activityId,
-    userId: user.id,
-    createdAt: services.clock.getNow().toISOString(),
-  };
+  const { database, synchronizer } = context;
+  const record = createRecordColumns(context, activityId);
   const replacedId = correctedRecordId ?? draftId;
   const replacedPaths = replacedId
     ? await listOwnedPaths(database, replacedId)

@@ -1,5 +1,10 @@
 import type { RecordType } from '../../database/tables';
 import type { DisplayedFile } from '../../hooks/useAttachmentUri';
+import { StorageScreen } from '../sync/StorageScreen';
+import { NewUpdateScreen } from './NewUpdateScreen';
+import { PhotoViewerScreen } from './PhotoViewerScreen';
+import { RecordDetailScreen } from './RecordDetailScreen';
+import { ResultFormScreen } from './ResultFormScreen';
 
 interface ReportFormParams {
   activityId: string;
@@ -16,4 +21,10 @@ export type ReportingRoutes = {
   Storage: undefined;
 };
 
-export const reportingScreens = {};
+export const reportingScreens = {
+  NewUpdate: NewUpdateScreen,
+  ResultForm: ResultFormScreen,
+  RecordDetail: RecordDetailScreen,
+  PhotoViewer: PhotoViewerScreen,
+  Storage: StorageScreen,
+};

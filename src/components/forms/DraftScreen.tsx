@@ -1,0 +1,140 @@
+import {
+  useNavigation,
+  usePreventRemove,
+  type NavigationAction,
+} from '@react-navigation/native';
+import { useState, type ReactNode, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
+import type { DraftControls } from '../../hooks/useDraftForm';
+import { createStyleHook } from '../../theme/createStyleHook';
+import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { IconButton } from '../ui/IconButton';
+import { Notice } from '../ui/Notice';
+import { Screen, ScrollContent } from '../ui/Screen';
+import { TopBar } from '../ui/TopBar';
+
+interface DraftScreenProps {
+  title: string;
+  subtitle?: string;
+  form: DraftControls;
+  footer: ReactNode;
+  /** Replaces `children` and `footer` while the activity is closed or hidden. */
+  readOnlyContent: ReactNode;
+  scrollRef?: Ref<ScrollView>;
+  children: ReactNode;
+}
+
+/** The frame of an autosaved form. Leaving needs a confirmation only after an autosave has failed. */
+export function DraftScreen({
+  title,
+  subtitle,
+  form,
+  footer,
+  readOnlyContent,
+  scrollRef,
+  children,
+}: DraftScreenProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const styles = useStyles();
+  const [isDiscardShown, setIsDiscardShown] = useState(false);
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
+    null,
+  );
+
+  usePreventRemove(form.hasFailed, ({ data: { action } }) =>
+    form.isFinished() ? navigation.dispatch(action) : setBlockedAction(action),
+  );
+
+  return (
+    <Screen
+      header={
+        <TopBar
+          variant="form"
+          title={title}
+          subtitle={subtitle}
+          trailing={
+            form.savedAt && (
+              <IconButton
+                icon="trash-can-outline"
+                color="textMuted"
+                label={t('reporting.draft.discard')}
+                onPress={() => setIsDiscardShown(true)}
+              />
+            )
+          }
+        />
+      }
+      footer={
+        !form.isReadOnly && (
+          <>
+            {form.hasFailed && (
+              <Notice
+                tone="error"
+                icon="alert-circle-outline"
+                message={t('reporting.draft.saveFailed')}
+              />
+            )}
+            {footer}
+          </>
+        )
+      }
+    >
+      <ScrollContent ref={scrollRef} contentContainerStyle={styles.content}>
+        {form.isReadOnly ? (
+          <>
+            <Notice
+              tone="neutral"
+              icon="lock-outline"
+              message={t(
+                form.activity?.isVisible
+                  ? 'reporting.draft.closed'
+                  : 'reporting.draft.hidden',
+              )}
+            />
+            {readOnlyContent}
+          </>
+        ) : (
+          <>
+            {form.isCorrection && (
+              <Notice
+                tone="info"
+                icon="pencil-outline"
+                message={t('reporting.draft.correcting')}
+              />
+            )}
+            {children}
+          </>
+        )}
+      </ScrollContent>
+      {isDiscardShown && (
+        <ConfirmSheet
+          isDestructive
+          title={t('reporting.draft.discardTitle')}
+          message={t('reporting.draft.discardMessage')}
+          confirmLabel={t('sync.discard')}
+          onConfirm={() => {
+            setIsDiscardShown(false);
+            form.discard();
+          }}
+          onDismiss={() => setIsDiscardShown(false)}
+        />
+      )}
+      {blockedAction && (
+        <ConfirmSheet
+          isDestructive
+          title={t('reporting.draft.leaveTitle')}
+          message={t('reporting.draft.saveFailed')}
+          confirmLabel={t('reporting.draft.leave')}
+          onConfirm={() => navigation.dispatch(blockedAction)}
+          onDismiss={() => setBlockedAction(null)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const useStyles = createStyleHook(({ spacing }) => ({
+  content: { gap: spacing.lg + spacing.xs },
+}));

@@ -1,0 +1,27 @@
+import {
+  getLocalizedText,
+  type LocalizedText,
+  type TemplateField,
+} from '@waypost/domain';
+import type { Template } from '../repositories/templateRepository';
+import { useLocale } from './useLocale';
+
+/** A template's texts in the user's language, by the fallback order. */
+export function useTemplateText() {
+  const { locale, organisationLocale } = useLocale();
+  const translate = (text: LocalizedText) =>
+    getLocalizedText(text, locale, organisationLocale);
+  return {
+    getFieldLabel: (field: TemplateField) => translate(field.label),
+    getOptionLabel: (field: TemplateField, option: string) =>
+      translate(field.optionLabels?.[option] ?? {}) || option,
+    /** `declarationText` stands for the organisation's language unless that has a translation. */
+    getDeclaration: (template: Template | undefined) =>
+      template?.declarationText
+        ? translate({
+            [organisationLocale]: template.declarationText,
+            ...template.declarationTranslations,
+          })
+        : null,
+  };
+}
