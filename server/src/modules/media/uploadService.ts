@@ -46,22 +46,35 @@ export async function finishUpload(
   }
 }
 
+async function hasAllBytes(
+  { mediaStore }: AppContext,
+  attachment: Attachment,
+): Promise<boolean> {
+  const key = getUploadKey(attachment);
+  const { offset } = await mediaStore.getUploadStore().getUpload(key);
+  if (offset > 0) {
+    return offset === attachment.bytes;
+  }
+  // Some S3-compatible stores list no parts for a completed upload, which reads as offset 0.
+  const lastIndex = attachment.bytes - 1;
+  const lastByte = await mediaStore.readFile(key, {
+    start: lastIndex,
+    end: lastIndex,
+  });
+  return lastByte !== null && (await lastByte.toArray()).length > 0;
+}
+
 /** Finishes an upload that received its last byte just before its process died. */
 export async function finishInterruptedUpload(
   context: AppContext,
   attachment: Attachment,
 ): Promise<string | null> {
-  const upload = await context.mediaStore
-    .getUploadStore()
-    .getUpload(getUploadKey(attachment))
-    .catch(error =>
-      error === ERRORS.FILE_NOT_FOUND || error === ERRORS.FILE_NO_LONGER_EXISTS
-        ? null
-        : translateStoreError(error),
-    );
-  return upload?.offset === attachment.bytes
-    ? finishUpload(context, attachment)
-    : null;
+  const isComplete = await hasAllBytes(context, attachment).catch(error =>
+    error === ERRORS.FILE_NOT_FOUND || error === ERRORS.FILE_NO_LONGER_EXISTS
+      ? false
+      : translateStoreError(error),
+  );
+  return isComplete ? finishUpload(context, attachment) : null;
 }
 
 export function deleteAbandonedUploads(context: AppContext): Promise<void> {
