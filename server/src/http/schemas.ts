@@ -1,6 +1,7 @@
 import {
   ERROR_STATUSES,
   isCalendarDate,
+  isEmail,
   LOCALES,
   MAX_NAME_LENGTH,
   normalizeEmail,
@@ -33,7 +34,7 @@ export const idParamsSchema = z.object({ id: idSchema });
 export const nameSchema = createTextSchema(MAX_NAME_LENGTH).min(1);
 export const emailSchema = createTextSchema(254)
   .overwrite(normalizeEmail)
-  .regex(/^[^\s@]+@[^\s@]+$/, 'must be an e-mail address');
+  .refine(isEmail, 'must be an e-mail address');
 export const localeSchema = z.enum(LOCALES).meta({ id: 'Locale' });
 export const calendarDateSchema = z
   .string()
