@@ -11,7 +11,7 @@ export function PersonLabel({ person }: { person: Person }) {
   return (
     <Group gap="md" wrap="nowrap" miw={0}>
       <UserAvatar name={person.displayName} />
-      <Box miw={0} maw="32ch">
+      <Box miw={0} maw="min(32ch, 22vw)">
         <Text fw={600} lh="xs" truncate title={person.displayName}>
           <bdi>{person.displayName}</bdi>
         </Text>

@@ -92,7 +92,7 @@ export function TeamDialog({
         <ProjectSelect
           label={t('common.project')}
           withAsterisk
-          disabled={Boolean(team)}
+          readOnly={Boolean(team)}
           {...form.getInputProps('projectId')}
           value={projectId || null}
         />

@@ -20,19 +20,23 @@ import { PagedTable } from '../../components/PagedTable';
 import { RowMenu } from '../../components/RowMenu';
 import { SearchInput } from '../../components/SearchInput';
 import { useUrlFilters } from '../../hooks/useUrlFilters';
+import { NextStepBanner } from '../onboarding/NextStepBanner';
 import { CopyTeamDialog, DeleteTeamDialog } from './teamActionDialogs';
 import { useTeamColumns } from './teamColumns';
-import { TeamDialog } from './TeamDialog';
 
 type Team = Schemas['Team'];
 
 const DIALOGS = {
-  edit: TeamDialog,
   copy: CopyTeamDialog,
   delete: DeleteTeamDialog,
 };
 
-export function TeamList({ onCreate }: { onCreate: () => void }) {
+interface TeamListProps {
+  onCreate: () => void;
+  onEdit: (id: string) => void;
+}
+
+export function TeamList({ onCreate, onEdit }: TeamListProps) {
   const { t } = useTranslation();
   const { filters, setFilters, paging } = useUrlFilters([
     'search',
@@ -70,7 +74,7 @@ export function TeamList({ onCreate }: { onCreate: () => void }) {
         <RowMenu name={team.name}>
           <Menu.Item
             leftSection={<Icon path={mdiPencilOutline} />}
-            onClick={() => setAction({ type: 'edit', team })}
+            onClick={() => onEdit(team.id)}
           >
             {t('common.edit')}
           </Menu.Item>
@@ -101,6 +105,7 @@ export function TeamList({ onCreate }: { onCreate: () => void }) {
 
   return (
     <>
+      <NextStepBanner />
       <Group gap="sm" mb="lg">
         <SearchInput
           label={t('teams.searchTeams')}
@@ -119,7 +124,7 @@ export function TeamList({ onCreate }: { onCreate: () => void }) {
         columns={columns}
         paging={paging}
         renderActions={renderActions}
-        onRowClick={team => setAction({ type: 'edit', team })}
+        onRowClick={team => onEdit(team.id)}
         emptyState={
           <EmptyState
             icon={mdiAccountGroupOutline}

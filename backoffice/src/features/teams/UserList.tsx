@@ -14,18 +14,16 @@ import { PhonesDialog } from './PhonesDialog';
 import { useAccessCodeDialog } from './useAccessCodeDialog';
 import { ActivationDialog, DeleteUserDialog } from './userActionDialogs';
 import { useUserColumns } from './userColumns';
-import { UserDialog } from './UserDialog';
 import { UserRowActions, type UserActionType } from './UserRowActions';
 
 const DIALOGS = {
-  edit: UserDialog,
   phones: PhonesDialog,
   passwordLink: PasswordLinkDialog,
   activation: ActivationDialog,
   delete: DeleteUserDialog,
 };
 
-export function UserList() {
+export function UserList({ onEdit }: { onEdit: (id: string) => void }) {
   const { t } = useTranslation();
   const { filters, setFilters, paging } = useUrlFilters([
     'search',
@@ -96,11 +94,12 @@ export function UserList() {
         paging={paging}
         // The unfiltered list always contains the signed-in user.
         emptyState={null}
-        onRowClick={user => setAction({ type: 'edit', user })}
+        onRowClick={user => onEdit(user.id)}
         renderActions={user => (
           <UserRowActions
             user={user}
             onIssueCode={() => accessCode.issueCode(user.id)}
+            onEdit={() => onEdit(user.id)}
             onAction={type => setAction({ type, user })}
           />
         )}

@@ -14,16 +14,18 @@ import { Icon } from '../../components/Icon';
 import { RowMenu } from '../../components/RowMenu';
 
 export type UserActionType =
-  'edit' | 'phones' | 'passwordLink' | 'activation' | 'delete';
+  'phones' | 'passwordLink' | 'activation' | 'delete';
 
 interface UserRowActionsProps {
   user: Schemas['UserSummary'];
+  onEdit: () => void;
   onIssueCode: () => void;
   onAction: (type: UserActionType) => void;
 }
 
 export function UserRowActions({
   user,
+  onEdit,
   onIssueCode,
   onAction,
 }: UserRowActionsProps) {
@@ -43,7 +45,7 @@ export function UserRowActions({
       <RowMenu name={user.displayName}>
         <Menu.Item
           leftSection={<Icon path={mdiPencilOutline} />}
-          onClick={() => onAction('edit')}
+          onClick={onEdit}
         >
           {t('common.edit')}
         </Menu.Item>

@@ -15,7 +15,7 @@ export function useTeamColumns(): DataTableColumn<Schemas['Team']>[] {
       accessor: 'name',
       title: t('common.team'),
       render: ({ name, projectName }) => (
-        <Box maw="32ch">
+        <Box maw="min(32ch, 20vw)">
           <Text fw={600} lh="xs" truncate title={name}>
             <bdi>{name}</bdi>
           </Text>
@@ -29,7 +29,7 @@ export function useTeamColumns(): DataTableColumn<Schemas['Team']>[] {
       accessor: 'leaderName',
       title: t('teams.leader'),
       render: ({ leaderName }) => (
-        <Group gap="sm" wrap="nowrap" maw="28ch">
+        <Group gap="sm" wrap="nowrap" maw="min(28ch, 20vw)">
           <UserAvatar name={leaderName} />
           <Text truncate>
             <bdi>{leaderName}</bdi>

@@ -38,6 +38,8 @@ export function useUserColumns(): DataTableColumn<User>[] {
     {
       accessor: 'role',
       title: t('teams.user.role'),
+      noWrap: true,
+      visibleMediaQuery: ({ breakpoints }) => `(min-width: ${breakpoints.md})`,
       render: ({ role }) => t(`teams.roles.${role}`),
     },
     {
@@ -47,7 +49,7 @@ export function useUserColumns(): DataTableColumn<User>[] {
       render: ({ teamNames }) => (
         <Text
           truncate
-          maw="28ch"
+          maw="14vw"
           c={teamNames.length > 0 ? undefined : 'dimmed'}
           title={formatList(teamNames)}
         >
