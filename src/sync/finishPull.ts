@@ -16,7 +16,7 @@ import {
   deleteSyncState,
   saveSyncState,
 } from '../repositories/syncStateRepository';
-import { isClockOffset } from './clockCheck';
+import { isClockWrong } from './clockCheck';
 import { deleteDownloads } from './downloadAttachment';
 import type { SyncContext } from './syncContext';
 
@@ -56,7 +56,7 @@ export async function finishPull(
     });
   context.status.setState({
     lastSyncAt,
-    isClockWrong: isClockOffset(now, serverTime),
+    isClockWrong: isClockWrong(now, { serverTime, lastSyncAt }),
     isStorageFull: false,
   });
   await deleteDownloads(context, deletedAttachmentIds);

@@ -1,6 +1,6 @@
 import { RequestError } from '../api/requestError';
 import { getSyncState } from '../repositories/syncStateRepository';
-import { isClockBehind } from './clockCheck';
+import { isClockWrong } from './clockCheck';
 import { pullChanges } from './pullChanges';
 import { pushRecords } from './pushRecords';
 import { MAX_ATTEMPT_COUNT } from './retrySchedule';
@@ -16,12 +16,11 @@ const MAX_ROUND_COUNT = 3;
 const SMALL_PAGE_SIZE = 200;
 
 async function loadStatus({ database, services, status }: SyncContext) {
-  const { lastSyncAt = null, serverTime } = await getSyncState(database);
-  status.setState(({ isClockWrong }) => ({
-    lastSyncAt,
-    isClockWrong:
-      isClockWrong || isClockBehind(services.clock.getNow(), serverTime),
-  }));
+  const state = await getSyncState(database);
+  status.setState({
+    lastSyncAt: state.lastSyncAt ?? null,
+    isClockWrong: isClockWrong(services.clock.getNow(), state),
+  });
 }
 
 /** Returns the task of the record loop: push, then pull. A failed push does not prevent the pull. */

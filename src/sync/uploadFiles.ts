@@ -1,6 +1,5 @@
 import type { ErrorCode } from '@waypost/domain';
-import type { LocalFile } from '../api/mediaApi';
-import { hasErrorCode, RequestError } from '../api/requestError';
+import { hasErrorCode } from '../api/requestError';
 import {
   acknowledgeUpload,
   countFailedUpload,
@@ -31,21 +30,31 @@ function isUploadDue(context: SyncContext, upload: QueuedUpload): boolean {
   );
 }
 
+async function findRejectionCode(
+  { services }: SyncContext,
+  { localPath, sha256 }: QueuedUpload,
+  error: unknown,
+) {
+  if (!hasErrorCode(error, 'checksum_mismatch')) {
+    return REJECTION_CODES.find(code => hasErrorCode(error, code));
+  }
+  // An intact file was damaged on its way, and is worth sending again.
+  const localSha256 = await services.files
+    .calculateSha256(localPath ?? '')
+    .catch(() => null);
+  return localSha256 === sha256 ? undefined : 'checksum_mismatch';
+}
+
 async function handleFailure(
   context: SyncContext,
   upload: QueuedUpload,
-  file: LocalFile,
-  error: RequestError,
+  error: unknown,
 ) {
-  const { database, services, retries } = context;
-  const rejectionCode = REJECTION_CODES.find(code => code === error.code);
+  const { database, retries } = context;
+  reportFailure(context, error);
+  const rejectionCode = await findRejectionCode(context, upload, error);
   if (rejectionCode) {
     await rejectUpload(database, upload.sequence, rejectionCode);
-  } else if (
-    hasErrorCode(error, 'checksum_mismatch') &&
-    (await services.files.calculateSha256(file.path)) !== upload.sha256
-  ) {
-    await rejectUpload(database, upload.sequence, 'checksum_mismatch');
   } else if (isSendingPossible(context)) {
     const attemptCount = await countFailedUpload(
       database,
@@ -61,38 +70,30 @@ async function attemptUpload(
   context: SyncContext,
   upload: QueuedUpload,
 ): Promise<boolean> {
-  const { database, services, status } = context;
-  const { attachmentId, localPath, mime, bytes } = upload;
+  const { database, services } = context;
+  const { attachmentId, localPath, mime, bytes, sequence } = upload;
   // Android uploads a missing file as an empty body.
   if (
     localPath === null ||
     (await services.files.getFileSize(localPath)) === null
   ) {
-    await rejectUpload(database, upload.sequence, 'file_missing');
+    await rejectUpload(database, sequence, 'file_missing');
     return false;
   }
-  const file = { attachmentId, path: localPath, mime, bytes };
-  try {
-    const remoteKey = await sendFile(context, upload, file);
-    if (!remoteKey) {
-      return false;
-    }
+  const remoteKey = await sendFile(context, upload, {
+    attachmentId,
+    path: localPath,
+    mime,
+    bytes,
+  });
+  if (remoteKey) {
     await database
       .transaction()
       .execute(transaction =>
-        acknowledgeUpload(transaction, upload.sequence, remoteKey),
+        acknowledgeUpload(transaction, sequence, remoteKey),
       );
-    return true;
-  } catch (error) {
-    if (!(error instanceof RequestError)) {
-      throw error;
-    }
-    reportFailure(context, error);
-    await handleFailure(context, upload, file, error);
-    return false;
-  } finally {
-    status.setState({ activeUpload: null });
   }
+  return remoteKey !== undefined;
 }
 
 /** Sends files one at a time until none is due. Resolves to whether the server acknowledged any. */
@@ -109,7 +110,13 @@ export async function uploadFiles(context: SyncContext): Promise<boolean> {
     if (!upload) {
       break;
     }
-    hasUploaded = (await attemptUpload(context, upload)) || hasUploaded;
+    try {
+      hasUploaded = (await attemptUpload(context, upload)) || hasUploaded;
+    } catch (error) {
+      await handleFailure(context, upload, error);
+    } finally {
+      context.status.setState({ activeUpload: null });
+    }
     context.onDataChange();
   }
   return hasUploaded;

@@ -103,12 +103,13 @@ test('a clock at 1970 gets a warning and leaves the queue order unchanged', asyn
   ]);
 });
 
-test('the clock warning ends when the clock is corrected', async () => {
+test('the clock warning ends when the clock is corrected, also offline', async () => {
   const { phone } = await setUpPhone();
   phone.services.clock.setNow('2031-01-01T00:00:00');
   await phone.syncNow();
   expect(phone.getStatus().isClockWrong).toBe(true);
 
+  await phone.setNetwork({ isOnline: false });
   phone.services.clock.setNow('2026-03-10T09:00:00');
   await phone.syncNow();
 

@@ -178,6 +178,18 @@ test.each([
   },
 );
 
+test('a file that cannot be read blocks no other file', async () => {
+  const { server, phone, activity } = await setUpPhone({ isOnline: false });
+  await phone.createUpdate(activity, { files: [PHOTO, PHOTO] });
+  jest
+    .spyOn(phone.services.files, 'getFileSize')
+    .mockRejectedValueOnce(new Error('EIO'));
+
+  await phone.setNetwork({ isOnline: true });
+
+  expect(server.store.filesByAttachmentId.size).toBe(1);
+});
+
 test('a record is not synced while one of its photos is not', async () => {
   const { server, phone, activity } = await setUpPhone();
   const removeFault = server.intercept('/media', () => {
