@@ -1,4 +1,4 @@
-import { ACTIVITY_STATUSES } from '@waypost/domain';
+import type { ActivityStatus } from '@waypost/domain';
 import { z } from 'zod';
 import {
   calendarDateSchema,
@@ -7,7 +7,13 @@ import {
 } from '../../http/schemas';
 import { projectSchema } from './schemas';
 
-const statusCountsSchema = z.record(z.enum(ACTIVITY_STATUSES), z.int());
+const statusCountsSchema = z.object({
+  draft: z.int(),
+  released: z.int(),
+  in_progress: z.int(),
+  completion_requested: z.int(),
+  completed: z.int(),
+} satisfies Record<ActivityStatus, z.ZodInt>);
 
 const progressSchema = z
   .object({
