@@ -16,11 +16,7 @@ import { OptionSelect } from '../../components/OptionSelect';
 import { useFormatters } from '../../hooks/useFormatters';
 import { CardError } from './CardError';
 import classes from './monitor.module.css';
-import {
-  PERIOD_DAY_COUNTS,
-  POLLING_OPTIONS,
-  type MonitorFilters,
-} from './useMonitorFilters';
+import { PERIOD_DAY_COUNTS, type MonitorFilters } from './useMonitorFilters';
 
 const DailyTimeChart = lazy(async () => ({
   default: (await import('./DailyTimeChart')).DailyTimeChart,
@@ -34,7 +30,7 @@ export function DailyTimeCard({ monitor }: { monitor: MonitorFilters }) {
     'get',
     '/admin/monitor/daily-time',
     { params: { query: { ...monitor.scope, from, to } } },
-    { ...POLLING_OPTIONS, placeholderData: keepPreviousData },
+    { placeholderData: keepPreviousData },
   );
   const days = query.data?.days;
   const totalMinutes = days?.reduce((sum, day) => sum + day.minutes, 0) ?? 0;

@@ -8,7 +8,7 @@ import { Icon } from '../../components/Icon';
 import type { MapBounds } from '../../components/map/StatusMap';
 import { CardError } from './CardError';
 import classes from './monitor.module.css';
-import { POLLING_OPTIONS, type MonitorScope } from './useMonitorFilters';
+import { type MonitorScope } from './useMonitorFilters';
 
 const StatusMap = lazy(async () => ({
   default: (await import('../../components/map/StatusMap')).StatusMap,
@@ -22,12 +22,9 @@ interface MapCardProps {
 export function MapCard({ scope, onActivityOpen }: MapCardProps) {
   const { t } = useTranslation();
   const [bounds, setBounds] = useState<MapBounds>();
-  const overview = api.useQuery(
-    'get',
-    '/admin/monitor/map',
-    { params: { query: scope } },
-    POLLING_OPTIONS,
-  );
+  const overview = api.useQuery('get', '/admin/monitor/map', {
+    params: { query: scope },
+  });
   // An aggregated overview is too coarse to zoom into, so the visible area is fetched again.
   const needsViewport = Boolean(overview.data?.isAggregated && bounds);
   const viewport = api.useQuery(
@@ -35,7 +32,6 @@ export function MapCard({ scope, onActivityOpen }: MapCardProps) {
     '/admin/monitor/map',
     { params: { query: { ...scope, ...bounds } } },
     {
-      ...POLLING_OPTIONS,
       enabled: needsViewport,
       placeholderData: keepPreviousData,
     },

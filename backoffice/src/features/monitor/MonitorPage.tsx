@@ -12,7 +12,7 @@ import { RefusalNotice } from './RefusalNotice';
 import { ReviewDrawer } from './review/ReviewDrawer';
 import { SummaryTiles } from './SummaryTiles';
 import { TableFilters } from './TableFilters';
-import { POLLING_OPTIONS, useMonitorFilters } from './useMonitorFilters';
+import { useMonitorFilters } from './useMonitorFilters';
 
 export function MonitorPage() {
   const { t } = useTranslation();
@@ -22,7 +22,7 @@ export function MonitorPage() {
     'get',
     '/admin/monitor',
     { params: { query: monitor.listQuery } },
-    { ...POLLING_OPTIONS, placeholderData: keepPreviousData },
+    { placeholderData: keepPreviousData },
   );
   const isEmpty =
     listQuery.data?.totalCount === 0 &&

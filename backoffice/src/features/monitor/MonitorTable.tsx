@@ -12,6 +12,7 @@ import { PagedTable } from '../../components/PagedTable';
 import { RowMenu } from '../../components/RowMenu';
 import { SelectionBar } from '../../components/SelectionBar';
 import { useSelection } from '../../hooks/useSelection';
+import { Onboarding } from '../onboarding/Onboarding';
 import { CompleteDialog } from './CompleteDialog';
 import { useMonitorColumns } from './useMonitorColumns';
 import type { MonitorFilters } from './useMonitorFilters';
@@ -96,15 +97,19 @@ export function MonitorTable({ monitor, query }: MonitorTableProps) {
           </SelectionBar>
         }
         emptyState={
-          <EmptyState
-            icon={mdiChartBoxOutline}
-            title={t('monitor.empty.title')}
-            description={t('monitor.empty.description')}
-          >
-            <Button component={Link} to="/activities">
-              {t('monitor.empty.action')}
-            </Button>
-          </EmptyState>
+          <Onboarding
+            fallback={
+              <EmptyState
+                icon={mdiChartBoxOutline}
+                title={t('monitor.empty.title')}
+                description={t('monitor.empty.description')}
+              >
+                <Button component={Link} to="/activities">
+                  {t('monitor.empty.action')}
+                </Button>
+              </EmptyState>
+            }
+          />
         }
       />
       {completion && (

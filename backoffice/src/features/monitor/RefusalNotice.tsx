@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { api } from '../../api/client';
 import { Icon } from '../../components/Icon';
 import { RefusalDialog } from './RefusalDialog';
-import { POLLING_OPTIONS } from './useMonitorFilters';
 
 const PAGE_SIZE = 20;
 
@@ -18,7 +17,7 @@ export function RefusalNotice({ activityId }: { activityId?: string }) {
     'get',
     '/admin/monitor/refusals',
     { params: { query: { activityId, page: page ?? 1, pageSize: PAGE_SIZE } } },
-    { ...POLLING_OPTIONS, placeholderData: keepPreviousData },
+    { placeholderData: keepPreviousData },
   );
   const totalCount = data?.totalCount ?? 0;
   const lastPage = Math.ceil(totalCount / PAGE_SIZE);

@@ -7,7 +7,7 @@ import { QueryContent } from '../../components/QueryContent';
 import { CardsSkeleton } from '../../components/Skeletons';
 import { useFormatters } from '../../hooks/useFormatters';
 import classes from './monitor.module.css';
-import { POLLING_OPTIONS, type MonitorScope } from './useMonitorFilters';
+import { type MonitorScope } from './useMonitorFilters';
 
 const TILE_COLUMNS = { base: 2, md: 4 };
 
@@ -49,7 +49,7 @@ export function SummaryTiles({ scope }: { scope: MonitorScope }) {
     'get',
     '/admin/monitor/summary',
     { params: { query: scope } },
-    { ...POLLING_OPTIONS, placeholderData: keepPreviousData },
+    { placeholderData: keepPreviousData },
   );
 
   function describePlan(plannedHours: number, unplannedMinutes: number) {

@@ -8,9 +8,6 @@ export const MONITORED_STATUSES = ACTIVITY_STATUSES.filter(
   status => status !== 'draft',
 );
 
-/** Phones report at any time, so Monitor's queries poll while the page is visible. */
-export const POLLING_OPTIONS = { refetchInterval: 15_000 };
-
 export type MonitorFilters = ReturnType<typeof useMonitorFilters>;
 export type MonitorScope = MonitorFilters['scope'];
 

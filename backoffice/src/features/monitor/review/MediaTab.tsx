@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../../api/client';
 import { EmptyState } from '../../../components/EmptyState';
-import { POLLING_OPTIONS } from '../useMonitorFilters';
 import { AttachmentGrid } from './AttachmentGrid';
 import { PagedContent } from './PagedContent';
 
@@ -12,17 +11,12 @@ const PAGE_SIZE = 48;
 export function MediaTab({ activityId }: { activityId: string }) {
   const { t } = useTranslation();
   const [page, setPage] = useState(1);
-  const query = api.useQuery(
-    'get',
-    '/admin/activities/{id}/attachments',
-    {
-      params: {
-        path: { id: activityId },
-        query: { page, pageSize: PAGE_SIZE },
-      },
+  const query = api.useQuery('get', '/admin/activities/{id}/attachments', {
+    params: {
+      path: { id: activityId },
+      query: { page, pageSize: PAGE_SIZE },
     },
-    POLLING_OPTIONS,
-  );
+  });
   return (
     <PagedContent
       query={query}

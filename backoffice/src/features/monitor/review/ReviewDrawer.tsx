@@ -7,7 +7,7 @@ import { api } from '../../../api/client';
 import { Icon } from '../../../components/Icon';
 import { QueryContent } from '../../../components/QueryContent';
 import type { MonitorListPage } from '../MonitorTable';
-import { POLLING_OPTIONS, type MonitorFilters } from '../useMonitorFilters';
+import { type MonitorFilters } from '../useMonitorFilters';
 import classes from './review.module.css';
 import { ReviewContent } from './ReviewContent';
 import { useReviewNavigation } from './useReviewNavigation';
@@ -27,12 +27,9 @@ export function ReviewDrawer({ activityId, monitor, page }: ReviewDrawerProps) {
     opened: true,
     shouldReturnFocus: false,
   });
-  const query = api.useQuery(
-    'get',
-    '/admin/activities/{id}/review',
-    { params: { path: { id: activityId } } },
-    POLLING_OPTIONS,
-  );
+  const query = api.useQuery('get', '/admin/activities/{id}/review', {
+    params: { path: { id: activityId } },
+  });
 
   function closeDrawer() {
     returnFocus();

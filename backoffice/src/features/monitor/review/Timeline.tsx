@@ -9,7 +9,6 @@ import { useTranslation } from 'react-i18next';
 import { api, type Schemas } from '../../../api/client';
 import { EmptyState } from '../../../components/EmptyState';
 import { useNotify } from '../../../hooks/useNotify';
-import { POLLING_OPTIONS } from '../useMonitorFilters';
 import { PagedContent } from './PagedContent';
 import { ReasonDialog } from './ReasonDialog';
 import { TimelineEntry, type FieldRecord } from './TimelineEntry';
@@ -32,17 +31,12 @@ export function Timeline({ activity, type }: TimelineProps) {
   const { notifySuccess } = useNotify();
   const [page, setPage] = useState(1);
   const [recordToVoid, setRecordToVoid] = useState<FieldRecord>();
-  const query = api.useQuery(
-    'get',
-    '/admin/activities/{id}/timeline',
-    {
-      params: {
-        path: { id: activity.id },
-        query: { type, page, pageSize: PAGE_SIZE },
-      },
+  const query = api.useQuery('get', '/admin/activities/{id}/timeline', {
+    params: {
+      path: { id: activity.id },
+      query: { type, page, pageSize: PAGE_SIZE },
     },
-    POLLING_OPTIONS,
-  );
+  });
   const voiding = api.useMutation('post', '/admin/records/{id}/void', {
     onSuccess: () => notifySuccess(t('monitor.void.done')),
   });
