@@ -23,10 +23,9 @@ export function OptionSelect(props: SelectProps) {
       allowDeselect={false}
       checkIconPosition="right"
       rightSection={<Icon path={mdiChevronDown} size="sm" />}
-      rightSectionPointerEvents={
-        props.clearable && props.value ? 'all' : 'none'
+      clearSectionMode={
+        props.clearable && props.value ? 'clear' : 'rightSection'
       }
-      clearSectionMode="clear"
       clearButtonProps={{
         'aria-label': t('common.clear'),
         'aria-hidden': false,

@@ -42,6 +42,12 @@
 
 .actions {
   display: flex;
+  align-items: center;
   justify-content: flex-end;
   gap: var(--mantine-spacing-sm);
+}
+
+/* In right-to-left layouts the library draws column borders that were not asked for. */
+.table :is(th, td) {
+  border-inline: 0;
 }

@@ -67,7 +67,16 @@ body {
   color: inherit;
 }
 
+.mantine-Menu-item {
+  padding-block: var(--mantine-spacing-sm);
+}
+
+.mantine-Menu-itemSection[data-position='left'] {
+  margin-inline-end: var(--mantine-spacing-md);
+}
+
 .mantine-Tabs-tab {
+  padding-block: var(--mantine-spacing-md);
   font-weight: 600;
 }
 

@@ -2,7 +2,7 @@ import { api } from '../../api/client';
 
 const STEPS = [
   { name: 'project', flag: 'hasProject', path: '/projects?project=new' },
-  { name: 'team', flag: 'hasTeam', path: '/teams' },
+  { name: 'team', flag: 'hasTeam', path: '/teams?team=new' },
   { name: 'activity', flag: 'hasActivity', path: '/activities?activity=new' },
   {
     name: 'release',

@@ -8,6 +8,7 @@ import {
   createFieldError,
   requireFound,
 } from '../../errors';
+import { listChangedFields } from '../audit/changedFields';
 import { insertAuditLogs } from '../audit/repository';
 import type { Actor } from '../auth/sessionService';
 import { reviseActivities } from './bulkRepository';
@@ -133,9 +134,7 @@ export function editActivity(
       }),
       CONSTRAINT_ERRORS,
     );
-    const changedFields = (
-      Object.keys(fields) as (keyof typeof fields)[]
-    ).filter(name => edited[name] !== stored[name]);
+    const changedFields = listChangedFields(stored, fields);
     await insertAuditLogs(
       transaction,
       actor,

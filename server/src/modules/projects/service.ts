@@ -7,6 +7,7 @@ import {
   createFieldError,
   requireFound,
 } from '../../errors';
+import { listChangedFields } from '../audit/changedFields';
 import { insertAuditLogs } from '../audit/repository';
 import type { Actor } from '../auth/sessionService';
 import { getAuditAction, resolveArchivedAt } from './archiving';
@@ -112,7 +113,7 @@ export function editProject(
       {
         action: getAuditAction(archived),
         entityType: 'project',
-        details: { changedFields: Object.keys(fields) },
+        details: { changedFields: listChangedFields(stored, fields) },
       },
       [project],
     );

@@ -2,6 +2,7 @@ import { normalizeSearchText } from '@waypost/domain';
 import type { AppContext } from '../../context';
 import { translateViolations } from '../../database/constraints';
 import { ApiError, assertVersion, requireFound } from '../../errors';
+import { listChangedFields } from '../audit/changedFields';
 import { insertAuditLogs } from '../audit/repository';
 import type { Actor } from '../auth/sessionService';
 import { getAuditAction, resolveArchivedAt } from '../projects/archiving';
@@ -124,12 +125,12 @@ export function editTemplate(
       'Template',
     );
     assertVersion(stored, expectedVersion);
-    const changedFields = Object.keys(changes);
+    const changedFields = listChangedFields(stored, changes);
     const { name, fields, declarationText, declarationTranslations } = {
       ...stored,
       ...changes,
     };
-    const version = stored.version + (changedFields.length > 0 ? 1 : 0);
+    const version = stored.version + (Object.keys(changes).length > 0 ? 1 : 0);
     if (version > stored.version) {
       await insertTemplateVersion(transaction, {
         orgId,
