@@ -13,20 +13,10 @@ import { setUpServer } from '../support/setUpServer';
 const COMMAND_TIMEOUT_MS = 60_000;
 const server = await setUpServer();
 
-function runCommand(email) {
+function runScript(scriptName, commandArguments) {
   return promisify(execFile)(
     process.execPath,
-    [
-      '--import',
-      'tsx',
-      'src/cli/createOrganisation.ts',
-      '--name',
-      'Maji Trust',
-      '--email',
-      email,
-      '--display-name',
-      'Grace',
-    ],
+    ['--import', 'tsx', `src/cli/${scriptName}.ts`, ...commandArguments],
     {
       cwd: resolveServerPath('.'),
       env: { ...process.env, DATABASE_URL: server.context.config.databaseUrl },
@@ -34,10 +24,23 @@ function runCommand(email) {
   );
 }
 
+function runCreateOrganisation(email) {
+  return runScript('createOrganisation', [
+    '--name',
+    'Maji Trust',
+    '--email',
+    email,
+    '--display-name',
+    'Grace',
+  ]);
+}
+
 describe('create-organisation', { timeout: COMMAND_TIMEOUT_MS }, () => {
   it('prints a link that sets the first coordinator’s password', async () => {
     const email = createEmail();
-    const [, token] = /#token=(\S+)/.exec((await runCommand(email)).stdout);
+    const [, token] = /#token=(\S+)/.exec(
+      (await runCreateOrganisation(email)).stdout,
+    );
     await supertest(server.url)
       .post('/auth/password-setup')
       .send({ token, password: TEST_PASSWORD })
@@ -53,9 +56,26 @@ describe('create-organisation', { timeout: COMMAND_TIMEOUT_MS }, () => {
 
   it('fails for an e-mail that is in use', async () => {
     const { email } = await createCoordinator(server);
-    await expect(runCommand(email)).rejects.toMatchObject({
+    await expect(runCreateOrganisation(email)).rejects.toMatchObject({
       code: 1,
       stderr: expect.stringContaining('already in use'),
     });
+  });
+});
+
+describe('issue-password-link', { timeout: COMMAND_TIMEOUT_MS }, () => {
+  it('prints a link that resets a coordinator’s password', async () => {
+    const { email } = await createCoordinator(server);
+    const { stdout } = await runScript('issuePasswordLink', ['--email', email]);
+    await supertest(server.url)
+      .post('/auth/password-setup')
+      .send({ token: /#token=(\S+)/.exec(stdout)[1], password: TEST_PASSWORD })
+      .expect(204);
+  });
+
+  it('fails for an unknown e-mail', async () => {
+    await expect(
+      runScript('issuePasswordLink', ['--email', createEmail()]),
+    ).rejects.toMatchObject({ stderr: 'email: names no active coordinator\n' });
   });
 });

@@ -90,10 +90,12 @@ describe('GET /admin/audit-logs', () => {
     });
   });
 
-  it('filters by entity type', async () => {
+  it('filters by entity type, and lists only the fields that changed', async () => {
     const { client } = await createCoordinator(server);
     await client.post('/admin/users').send({ displayName: 'Amina' });
-    await client.patch('/admin/organisation').send({ name: 'Maji Trust' });
+    await client
+      .patch('/admin/organisation')
+      .send({ name: 'Maji Trust', timeZone: 'UTC' });
     const { body } = await client.get(
       '/admin/audit-logs?entityType=organisation',
     );

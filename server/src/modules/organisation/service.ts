@@ -1,5 +1,6 @@
 import type { AppContext } from '../../context';
 import { assertVersion, createFieldError } from '../../errors';
+import { listChangedFields } from '../audit/changedFields';
 import { insertAuditLogs } from '../audit/repository';
 import type { Actor } from '../auth/sessionService';
 import {
@@ -45,7 +46,7 @@ export async function editOrganisation(
       {
         action: 'edit',
         entityType: 'organisation',
-        details: { changedFields: Object.keys(fields) },
+        details: { changedFields: listChangedFields(stored, fields) },
       },
       [organisation],
     );

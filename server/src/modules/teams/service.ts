@@ -8,6 +8,7 @@ import {
   createFieldError,
   requireFound,
 } from '../../errors';
+import { listChangedFields } from '../audit/changedFields';
 import { insertAuditLogs } from '../audit/repository';
 import type { Actor } from '../auth/sessionService';
 import { issueAuditedAccessCodes } from '../users/accessService';
@@ -140,17 +141,22 @@ export function editTeam(
       CONSTRAINT_ERRORS,
     );
     await saveMembers(transaction, team, memberIds, context.getNow());
+    const edited = await requireTeam(transaction, actor, id);
+    const changedFields = listChangedFields(stored, {
+      ...fields,
+      memberIds: edited.memberIds,
+    });
     await insertAuditLogs(
       transaction,
       actor,
       {
         action: 'edit',
         entityType: 'team',
-        details: { changedFields: Object.keys(input) },
+        details: { changedFields },
       },
       [team],
     );
-    return requireTeam(transaction, actor, id);
+    return edited;
   });
 }
 

@@ -1,10 +1,9 @@
 import type { Executor } from '../../database/connection';
 import { insertAuditLogs, type AuditEvent } from '../audit/repository';
-import type { Actor } from '../auth/sessionService';
 
 export function logUserAction(
   executor: Executor,
-  actor: Actor,
+  actor: { orgId: string; userId: string | null },
   event: Omit<AuditEvent, 'entityType'>,
   users: readonly { id: string; displayName: string }[],
 ) {

@@ -8,6 +8,7 @@ import {
   createFieldError,
   requireFound,
 } from '../../errors';
+import { listChangedFields } from '../audit/changedFields';
 import { deletePasswordLink } from '../auth/passwordRepository';
 import { revokeUserSessions } from '../auth/sessionRepository';
 import type { Actor } from '../auth/sessionService';
@@ -168,7 +169,7 @@ export function editUser(
       actor,
       {
         action: getAuditAction(stored, user),
-        details: { changedFields: Object.keys(fields) },
+        details: { changedFields: listChangedFields(stored, fields) },
       },
       [user],
     );
