@@ -11,7 +11,10 @@ import { templatesRoutes } from './features/templates/routes';
 import { NotFoundPage, RouteErrorPage } from './shell/errorPages';
 import { Shell, StartupLoader } from './shell/Shell';
 
-/** Each feature lists its pages with `lazy`, so a page's code loads when it is opened. */
+/**
+ * Each feature lists its pages with `lazy`, so a page's code loads when it is opened. `lazy` must be a
+ * function: in its object form, a failed import reaches no error boundary.
+ */
 const pageRoutes: RouteObject[] = [
   { index: true, element: <Navigate to="/monitor" replace /> },
   ...monitorRoutes,

@@ -1,7 +1,12 @@
 import { Anchor, getDefaultZIndex, Modal, Stack, Text } from '@mantine/core';
-import { useState } from 'react';
+import { useState, type FocusEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SignInForm } from './SignInForm';
+
+/** Mantine's dialogs ignore Escape on an element with this attribute; the one underneath would close. */
+function ignoreEscape({ target }: FocusEvent) {
+  target.setAttribute('data-mantine-stop-propagation', 'true');
+}
 
 /** Covers the page and its dialogs without unmounting them, and cannot be dismissed. */
 export function SessionExpiredDialog({ email }: { email: string }) {
@@ -17,6 +22,7 @@ export function SessionExpiredDialog({ email }: { email: string }) {
       zIndex={getDefaultZIndex('overlay')}
       withCloseButton={false}
       onClose={() => {}}
+      onFocus={ignoreEscape}
     >
       <Stack gap="lg">
         <Text c="dimmed">{t('auth.expired.description')}</Text>

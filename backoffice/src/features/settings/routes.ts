@@ -3,8 +3,8 @@ import type { RouteObject } from 'react-router';
 export const settingsRoutes: RouteObject[] = [
   {
     path: '/settings',
-    lazy: {
-      Component: async () => (await import('./SettingsPage')).SettingsPage,
-    },
+    lazy: async () => ({
+      Component: (await import('./SettingsPage')).SettingsPage,
+    }),
   },
 ];

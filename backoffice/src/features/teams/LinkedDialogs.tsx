@@ -28,7 +28,8 @@ function LoadedDialog<Data>({
   children,
 }: LoadedDialogProps<Data>) {
   const { t } = useTranslation();
-  if (query.data !== undefined) {
+  // A form takes its values once, so it must not start from a cached version.
+  if (query.isFetchedAfterMount && query.data !== undefined) {
     return children(query.data);
   }
   return (
@@ -40,16 +41,10 @@ function LoadedDialog<Data>({
   );
 }
 
-/** A form takes its values once, so it must not start from a cached version. */
-const UNCACHED = { gcTime: 0 };
-
 function TeamEditor({ id, onClose }: EditorProps) {
-  const query = api.useQuery(
-    'get',
-    '/admin/teams/{id}',
-    { params: { path: { id } } },
-    UNCACHED,
-  );
+  const query = api.useQuery('get', '/admin/teams/{id}', {
+    params: { path: { id } },
+  });
   return (
     <LoadedDialog query={query} onClose={onClose}>
       {team => <TeamDialog team={team} onClose={onClose} />}
@@ -58,12 +53,9 @@ function TeamEditor({ id, onClose }: EditorProps) {
 }
 
 function UserEditor({ id, onClose }: EditorProps) {
-  const query = api.useQuery(
-    'get',
-    '/admin/users/{id}',
-    { params: { path: { id } } },
-    UNCACHED,
-  );
+  const query = api.useQuery('get', '/admin/users/{id}', {
+    params: { path: { id } },
+  });
   return (
     <LoadedDialog query={query} onClose={onClose}>
       {user => <UserDialog user={user} onClose={onClose} />}

@@ -3,12 +3,12 @@ import type { RouteObject } from 'react-router';
 export const teamsRoutes: RouteObject[] = [
   {
     path: '/teams',
-    lazy: { Component: async () => (await import('./TeamsPage')).TeamsPage },
+    lazy: async () => ({ Component: (await import('./TeamsPage')).TeamsPage }),
   },
   {
     path: '/teams/:teamId/codes',
-    lazy: {
-      Component: async () => (await import('./CodeSheetPage')).CodeSheetPage,
-    },
+    lazy: async () => ({
+      Component: (await import('./CodeSheetPage')).CodeSheetPage,
+    }),
   },
 ];
