@@ -5,18 +5,18 @@ import { isActionAllowed } from '@waypost/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
-import type { Schemas } from '../../api/client';
+import { api, type Schemas } from '../../api/client';
 import { EmptyState } from '../../components/EmptyState';
 import { Icon } from '../../components/Icon';
 import { PagedTable } from '../../components/PagedTable';
 import { RowMenu } from '../../components/RowMenu';
 import { SelectionBar } from '../../components/SelectionBar';
+import { useNotify } from '../../hooks/useNotify';
 import { useSelection } from '../../hooks/useSelection';
 import { Onboarding } from '../onboarding/Onboarding';
 import { CompleteDialog } from './CompleteDialog';
 import { useMonitorColumns } from './useMonitorColumns';
 import type { MonitorFilters } from './useMonitorFilters';
-import { useReopen } from './useStatusActions';
 
 type Activity = Schemas['MonitoredActivity'];
 
@@ -35,7 +35,12 @@ export function MonitorTable({ monitor, query }: MonitorTableProps) {
   const { setOpenActivityId } = monitor;
   const columns = useMonitorColumns(setOpenActivityId);
   const selection = useSelection(monitor.filters);
-  const reopen = useReopen();
+  const { notifySuccess, notifyError } = useNotify();
+  const reopen = api.useMutation('post', '/admin/activities/{id}/reopen', {
+    onSuccess: () =>
+      notifySuccess(t('monitor.reopen.done'), t('monitor.reopen.detail')),
+    onError: notifyError,
+  });
   const [completion, setCompletion] = useState<{
     activityIds: string[];
     title?: string;

@@ -12,7 +12,6 @@ import { DateField } from '../../../components/DateField';
 import { FormDialog } from '../../../components/FormDialog';
 import { NumberField } from '../../../components/NumberField';
 import { OptionSelect } from '../../../components/OptionSelect';
-import { useNotify } from '../../../hooks/useNotify';
 import { useValidators } from '../../../hooks/useValidators';
 
 interface EnterTimeDialogProps {
@@ -22,15 +21,11 @@ interface EnterTimeDialogProps {
 
 export function EnterTimeDialog({ activity, onClose }: EnterTimeDialogProps) {
   const { t, i18n } = useTranslation();
-  const { notifySuccess } = useNotify();
   const validators = useValidators();
   const today = getLocalDate(new Date());
   const creation = api.useMutation(
     'post',
     '/admin/activities/{id}/time-entries',
-    {
-      onSuccess: () => notifySuccess(t('monitor.enterTime.done')),
-    },
   );
 
   function sumMinutes({ hours, minutes }: { hours: string; minutes: string }) {

@@ -32,7 +32,7 @@ export function ReviewContent({
         <Drawer.Title>
           <bdi>{activity.title}</bdi>
         </Drawer.Title>
-        <Group gap="sm">
+        <Group gap="sm" role="status">
           <StatusChip status={activity.status} />
           <Text c="dimmed" fz="var(--font-size-compact)">
             {activity.plannedHours === null

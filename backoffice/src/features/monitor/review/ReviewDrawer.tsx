@@ -1,7 +1,7 @@
 import { ActionIcon, Drawer, Group, Text } from '@mantine/core';
-import { useFocusReturn } from '@mantine/hooks';
+import { useFocusReturn, useWindowEvent } from '@mantine/hooks';
 import { mdiChevronDown, mdiChevronUp, mdiClose } from '@mdi/js';
-import type { KeyboardEvent } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../../api/client';
 import { Icon } from '../../../components/Icon';
@@ -36,12 +36,15 @@ export function ReviewDrawer({ activityId, monitor, page }: ReviewDrawerProps) {
     monitor.setOpenActivityId(null);
   }
 
-  /** Mantine's own handler would also close the drawer when Escape is meant for a dialog above it. */
-  function closeOnEscape({ key, currentTarget, target }: KeyboardEvent) {
-    if (key === 'Escape' && currentTarget.contains(target as Node)) {
+  // Mantine's own handler would also close the drawer when Escape is meant for a dialog above it.
+  const contentRef = useRef<HTMLDivElement>(null);
+  useWindowEvent('keydown', ({ key, target }) => {
+    const isOwnTarget =
+      target === document.body || contentRef.current?.contains(target as Node);
+    if (key === 'Escape' && isOwnTarget) {
       closeDrawer();
     }
-  }
+  });
 
   return (
     <Drawer.Root
@@ -55,7 +58,7 @@ export function ReviewDrawer({ activityId, monitor, page }: ReviewDrawerProps) {
       <Drawer.Content
         aria-label={t('monitor.review.open')}
         classNames={{ content: classes.drawer }}
-        onKeyDown={closeOnEscape}
+        ref={contentRef}
       >
         <Group gap="xs" ps="xl" pe="lg" pt="md" wrap="nowrap">
           <Text c="dimmed" fw={500} flex={1} truncate>

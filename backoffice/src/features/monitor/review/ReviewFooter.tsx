@@ -1,44 +1,57 @@
 import { Button, Group, Stack } from '@mantine/core';
-import { useDisclosure } from '@mantine/hooks';
+import { useDidUpdate, useDisclosure } from '@mantine/hooks';
 import { mdiCheck, mdiRestore } from '@mdi/js';
 import { isActionAllowed } from '@waypost/domain';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { api, type Schemas } from '../../../api/client';
+import { ErrorAlert } from '../../../components/ErrorAlert';
 import { Icon } from '../../../components/Icon';
-import { useNotify } from '../../../hooks/useNotify';
 import { UnsyncedPhonesWarning } from '../UnsyncedPhonesWarning';
-import { useComplete, useReopen } from '../useStatusActions';
 import { ReasonDialog } from './ReasonDialog';
 import classes from './review.module.css';
 
+/** Shows no notification, which would cover its buttons: the status above shows the outcome. */
 export function ReviewFooter({
   activity: { id, status },
 }: {
   activity: Schemas['ActivityReview'];
 }) {
   const { t } = useTranslation();
-  const { notifySuccess } = useNotify();
   const [isSendingBack, sendBackDialog] = useDisclosure();
-  const completion = useComplete();
-  const reopening = useReopen();
+  const completion = api.useMutation('post', '/admin/activities/{id}/complete');
+  const reopening = api.useMutation('post', '/admin/activities/{id}/reopen');
   const rejection = api.useMutation(
     'post',
     '/admin/activities/{id}/reject-completion',
-    {
-      onSuccess: () => notifySuccess(t('monitor.sendBack.done')),
-    },
   );
   const params = { path: { id } };
   const canComplete = isActionAllowed(status, 'complete');
 
+  // A status change removes the button that had focus.
+  const footerRef = useRef<HTMLDivElement>(null);
+  useDidUpdate(() => {
+    if (document.activeElement === document.body) {
+      footerRef.current?.focus();
+    }
+  }, [status]);
+
   return (
-    <Stack gap="md" px="xl" py="lg" className={classes.footer}>
+    <Stack
+      ref={footerRef}
+      tabIndex={-1}
+      gap="md"
+      px="xl"
+      py="lg"
+      className={classes.footer}
+    >
       {canComplete && (
         <UnsyncedPhonesWarning
           activityIds={[id]}
           consequence={t('monitor.complete.consequence')}
         />
       )}
+      <ErrorAlert error={canComplete ? completion.error : reopening.error} />
       <Group justify="flex-end" gap="sm">
         {isActionAllowed(status, 'reject_completion') && (
           <Button variant="default" onClick={sendBackDialog.open}>

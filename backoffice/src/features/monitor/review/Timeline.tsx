@@ -8,7 +8,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { api, type Schemas } from '../../../api/client';
 import { EmptyState } from '../../../components/EmptyState';
-import { useNotify } from '../../../hooks/useNotify';
 import { PagedContent } from './PagedContent';
 import { ReasonDialog } from './ReasonDialog';
 import { TimelineEntry, type FieldRecord } from './TimelineEntry';
@@ -28,7 +27,6 @@ interface TimelineProps {
 
 export function Timeline({ activity, type }: TimelineProps) {
   const { t } = useTranslation();
-  const { notifySuccess } = useNotify();
   const [page, setPage] = useState(1);
   const [recordToVoid, setRecordToVoid] = useState<FieldRecord>();
   const query = api.useQuery('get', '/admin/activities/{id}/timeline', {
@@ -37,9 +35,7 @@ export function Timeline({ activity, type }: TimelineProps) {
       query: { type, page, pageSize: PAGE_SIZE },
     },
   });
-  const voiding = api.useMutation('post', '/admin/records/{id}/void', {
-    onSuccess: () => notifySuccess(t('monitor.void.done')),
-  });
+  const voiding = api.useMutation('post', '/admin/records/{id}/void');
   const emptyKey = type ?? 'all';
 
   return (

@@ -17,6 +17,7 @@
 }
 
 .footer {
+  outline: none;
   border-block-start: var(--border);
 }
 
