@@ -30,7 +30,7 @@ export function ConfirmDialog({
           color={isDestructive ? 'error' : undefined}
           loading={action.isPending}
           onClick={() =>
-            action.run(() => onConfirm().then(dialogProps.onClose))
+            action.runAction(() => onConfirm().then(dialogProps.onClose))
           }
         >
           {confirmLabel}

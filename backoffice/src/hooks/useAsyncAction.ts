@@ -1,13 +1,13 @@
 import { useRef, useState } from 'react';
 
-/** Tracks one asynchronous action, and ignores `run` while it is pending. */
+/** Tracks one asynchronous action, and ignores `runAction` while it is pending. */
 export function useAsyncAction() {
   const [state, setState] = useState<{ isPending: boolean; error?: unknown }>({
     isPending: false,
   });
   const isRunning = useRef(false);
 
-  async function run(action: () => Promise<unknown>) {
+  async function runAction(action: () => Promise<unknown>) {
     if (isRunning.current) {
       return;
     }
@@ -23,5 +23,5 @@ export function useAsyncAction() {
     }
   }
 
-  return { ...state, run };
+  return { ...state, runAction };
 }

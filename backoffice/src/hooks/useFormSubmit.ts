@@ -14,7 +14,7 @@ export function useFormSubmit<Values>(
 ) {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
-  const { run, isPending, error } = useAsyncAction();
+  const { runAction, isPending, error } = useAsyncAction();
 
   function focusFirstError(errors: FormErrors) {
     const selector = Object.keys(errors)
@@ -40,7 +40,7 @@ export function useFormSubmit<Values>(
     );
   }
 
-  async function submit(values: Values) {
+  async function submitValues(values: Values) {
     try {
       await onSubmit(values);
     } catch (failure) {
@@ -58,7 +58,7 @@ export function useFormSubmit<Values>(
 
   return {
     handleSubmit: form.onSubmit(
-      () => run(() => submit(form.getValues())),
+      () => runAction(() => submitValues(form.getValues())),
       focusFirstError,
     ),
     isPending,

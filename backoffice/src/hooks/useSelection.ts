@@ -13,16 +13,16 @@ export function useSelection(filters: object) {
   }
   const { ids } = state;
 
-  function replace(nextIds: readonly string[]) {
+  function replaceIds(nextIds: readonly string[]) {
     setState({ filterKey, ids: new Set(nextIds) });
   }
 
   return {
     ids,
-    replace,
-    clear: () => replace([]),
+    replaceIds,
+    clear: () => replaceIds([]),
     replacePage: (pageIds: readonly string[], selectedIds: readonly string[]) =>
-      replace([
+      replaceIds([
         ...[...ids].filter(id => !pageIds.includes(id)),
         ...selectedIds,
       ]),

@@ -3,7 +3,7 @@ import { borderWidths, tones } from '@waypost/design-tokens';
 
 const NO_BORDER = `${borderWidths.thin}px solid transparent`;
 
-function darken(color: string): string {
+function getHoverColor(color: string): string {
   return `color-mix(in srgb, ${color} 90%, var(--color-text))`;
 }
 
@@ -21,14 +21,14 @@ export const resolveVariantColors: VariantColorsResolver = ({
     case 'filled':
       return {
         background: fill,
-        hover: darken(fill),
+        hover: getHoverColor(fill),
         color: 'var(--color-onPrimary)',
         border: NO_BORDER,
       };
     case 'light':
       return {
         background: container,
-        hover: darken(container),
+        hover: getHoverColor(container),
         color: text,
         border: NO_BORDER,
       };

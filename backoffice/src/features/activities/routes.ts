@@ -3,8 +3,8 @@ import type { RouteObject } from 'react-router';
 export const activitiesRoutes: RouteObject[] = [
   {
     path: '/activities',
-    lazy: {
-      Component: async () => (await import('./ActivitiesPage')).ActivitiesPage,
-    },
+    lazy: async () => ({
+      Component: (await import('./ActivitiesPage')).ActivitiesPage,
+    }),
   },
 ];

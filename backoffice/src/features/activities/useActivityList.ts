@@ -90,7 +90,7 @@ export function useActivityList() {
     selectAll: () =>
       idsRequest.mutate(
         { params: { query: filters } },
-        { onSuccess: ({ activityIds }) => selection.replace(activityIds) },
+        { onSuccess: ({ activityIds }) => selection.replaceIds(activityIds) },
       ),
   };
 }

@@ -42,7 +42,6 @@ export function ProjectDialog({ project, onClose }: ProjectDialogProps) {
         label={t('projects.fields.name')}
         withAsterisk
         data-autofocus
-        dir="auto"
         {...form.getInputProps('name')}
       />
       <Textarea
@@ -50,7 +49,6 @@ export function ProjectDialog({ project, onClose }: ProjectDialogProps) {
         autosize
         minRows={3}
         maxRows={10}
-        dir="auto"
         {...form.getInputProps('description')}
       />
       <Group grow align="flex-start" gap="md">

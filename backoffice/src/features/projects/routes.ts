@@ -3,14 +3,14 @@ import type { RouteObject } from 'react-router';
 export const projectsRoutes: RouteObject[] = [
   {
     path: '/projects',
-    lazy: {
-      Component: async () => (await import('./ProjectsPage')).ProjectsPage,
-    },
+    lazy: async () => ({
+      Component: (await import('./ProjectsPage')).ProjectsPage,
+    }),
   },
   {
     path: '/projects/:id',
-    lazy: {
-      Component: async () => (await import('./ProjectPage')).ProjectPage,
-    },
+    lazy: async () => ({
+      Component: (await import('./ProjectPage')).ProjectPage,
+    }),
   },
 ];

@@ -30,7 +30,6 @@ export function ActivityFields({ form, isReleased }: ActivityFieldsProps) {
           label={t('activities.fields.title')}
           withAsterisk
           data-autofocus
-          dir="auto"
           {...form.getInputProps('title')}
         />
         <ProjectSelect
@@ -72,14 +71,12 @@ export function ActivityFields({ form, isReleased }: ActivityFieldsProps) {
           autosize
           minRows={4}
           maxRows={10}
-          dir="auto"
           {...form.getInputProps('description')}
         />
       </Stack>
       <Stack gap="md">
         <TextInput
           label={t('activities.fields.locationName')}
-          dir="auto"
           {...form.getInputProps('locationName')}
         />
         <TextInput
