@@ -145,3 +145,11 @@ export async function setAttachmentPath(
     .where('id', '=', attachmentId)
     .execute();
 }
+
+export function findUserDetails(database: Database, userId: string) {
+  return database
+    .selectFrom('users')
+    .select(['displayName', 'role'])
+    .where('id', '=', userId)
+    .executeTakeFirst();
+}

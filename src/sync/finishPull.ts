@@ -5,6 +5,7 @@ import {
 } from '../repositories/outboxRepository';
 import {
   deleteUnledRecords,
+  findUserDetails,
   updateActivityVisibility,
 } from '../repositories/pulledRowRepository';
 import {
@@ -29,6 +30,7 @@ export async function finishPull(
     databaseEpoch,
     serverTime,
     visibleActivityIds,
+    organisation,
   }: PullPage,
   hasChanges: boolean,
 ): Promise<void> {
@@ -60,6 +62,10 @@ export async function finishPull(
     isStorageFull: false,
   });
   await deleteDownloads(context, deletedAttachmentIds);
+  await context.saveProfile({
+    ...(await findUserDetails(database, userId)),
+    organisation,
+  });
 }
 
 /** Returns whether any record that was refused with `activity_closed` is pending again. */

@@ -1,5 +1,5 @@
 import type { StoreApi } from 'zustand/vanilla';
-import type { TokenPair } from '../api/types';
+import type { PullPage, SignedInUser, TokenPair } from '../api/types';
 import type { Database } from '../database/connection';
 import type { Services } from '../services';
 
@@ -15,6 +15,12 @@ export interface SyncStatus {
   activeUpload: { attachmentId: string; sentBytes: number } | null;
 }
 
+export interface UserProfile extends Partial<
+  Pick<SignedInUser, 'displayName' | 'role'>
+> {
+  organisation: PullPage['organisation'];
+}
+
 export interface SynchronizerOptions {
   database: Database;
   services: Omit<Services, 'views'>;
@@ -24,6 +30,8 @@ export interface SynchronizerOptions {
   isVideoWifiOnly: () => boolean;
   /** Persists a refreshed pair. */
   saveTokens: (tokens: TokenPair) => Promise<void>;
+  /** Receives the server's current details of the user after each pull, changed or not. */
+  saveProfile: (profile: UserProfile) => Promise<void>;
   /** Rows that screens display have changed. */
   onDataChange: () => void;
   /** A request was answered with a 5xx. */

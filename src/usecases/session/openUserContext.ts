@@ -6,6 +6,7 @@ import {
 } from '../../repositories/keychainRepository';
 import type { Services } from '../../services';
 import { createSynchronizer } from '../../sync/createSynchronizer';
+import type { UserProfile } from '../../sync/synchronizer';
 import type { AppContext } from '../appContext';
 import type { UserContext } from '../userContext';
 
@@ -28,6 +29,31 @@ export function createUserContext(
 ): UserContext {
   const { services } = app;
   const { user, serverUrl, accessToken, refreshToken } = session;
+  let currentSession = session;
+
+  function updateSession(changes: Partial<StoredSession>) {
+    currentSession = { ...currentSession, ...changes };
+    return saveSession(services.secureStore, currentSession);
+  }
+
+  async function saveProfile({ organisation, ...details }: UserProfile) {
+    const knownUser = currentSession.user;
+    const pulledUser = {
+      ...knownUser,
+      ...details,
+      organisation: { ...knownUser.organisation, ...organisation },
+    };
+    if (JSON.stringify(pulledUser) === JSON.stringify(knownUser)) {
+      return;
+    }
+    app.sessionStore.setState(state =>
+      state.status === 'signedIn' && state.context.synchronizer === synchronizer
+        ? { ...state, context: { ...state.context, user: pulledUser } }
+        : state,
+    );
+    await updateSession({ user: pulledUser });
+  }
+
   const synchronizer = createSynchronizer({
     database,
     services,
@@ -36,8 +62,8 @@ export function createUserContext(
     userId: user.id,
     tokens: { accessToken, refreshToken },
     isVideoWifiOnly: () => app.preferenceStore.getState().isVideoWifiOnly,
-    saveTokens: tokens =>
-      saveSession(services.secureStore, { ...session, ...tokens }),
+    saveTokens: updateSession,
+    saveProfile,
     onDataChange: () => void app.queryClient.invalidateQueries(),
     onServerError: () =>
       app.toastStore.setState({ toast: { messageKey: 'errors.serverToast' } }),

@@ -106,3 +106,20 @@ test("on a shared phone B sees nothing of A's, and A's entries sync when A retur
     { userId: user.id },
   ]);
 });
+
+test("the user's new name and the organisation's new language apply, also after an offline restart", async () => {
+  const { server, phone, user } = await setUpPhone();
+  const expectedUser = {
+    displayName: 'Amina Diallo',
+    organisation: { defaultLocale: 'fr', timeZone: 'UTC' },
+  };
+  server.store.change(user, { displayName: 'Amina Diallo' });
+  server.store.organisation.defaultLocale = 'fr';
+
+  await phone.syncNow();
+  expect(phone.getContext().user).toMatchObject(expectedUser);
+  await phone.setNetwork({ isOnline: false });
+  await phone.restartApp();
+
+  expect(phone.getContext().user).toMatchObject(expectedUser);
+});
