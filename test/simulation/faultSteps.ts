@@ -1,3 +1,5 @@
+import { createActivity } from '../../server/test/support/factories';
+
 const DAY_MS = 86_400_000;
 
 function toggleNetwork(_world, { services: { network } }) {
@@ -20,15 +22,18 @@ function expireTokens({ environment, random }, phone) {
   );
 }
 
-/** The phone pulls between a row's `updated_at` and its commit. */
-async function commitLate({ environment, random, lateCommitActivity }, phone) {
+/** The phone pulls between the `updated_at` of a release and its commit. */
+async function commitLate({ environment, unchangingTeam }, phone) {
+  const { id } = await createActivity(environment, unchangingTeam, {
+    status: 'draft',
+  });
   const client = await environment.pool.connect();
   try {
     await client.query('begin');
-    await client.query('update activities set title = $2 where id = $1', [
-      lateCommitActivity.id,
-      `Title ${random.getInteger(1, 1e6)}`,
-    ]);
+    await client.query(
+      `update activities set status = 'released' where id = $1`,
+      [id],
+    );
     await phone.runAsUser(({ synchronizer }) => synchronizer.syncNow());
   } finally {
     await client.query('commit');

@@ -18,7 +18,7 @@ const FAULTS = {
     (await Promise.all([send(body), send(body)]))[1],
   repeat: ({ send, body }) => send(body).then(() => send(body)),
   cutBody: ({ send, body }) =>
-    send(body.subarray(0, body.length >> 1)).then(failRequest),
+    send(body.subarray(0, Math.floor(body.length / 2))).then(failRequest),
   errorBeforeServer: () =>
     new Response('<html>Bad gateway</html>', { status: 502 }),
   errorAfterServer: ({ send, body }) =>

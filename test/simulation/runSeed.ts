@@ -78,6 +78,8 @@ async function visitEachUser({ phones }, action) {
   for (const phone of phones) {
     for (const user of phone.users) {
       phone.user = user;
+      // An expired session shows only at the next request, after which the user signs in again.
+      await phone.runAsUser(({ synchronizer }) => synchronizer.waitUntilIdle());
       const isVisited = await phone.runAsUser(async context => {
         await syncUntilSettled(context);
         await action?.(phone, context);
@@ -98,7 +100,7 @@ async function checkInvariants(world) {
     monitorRows: (
       await world.sendAdminRequest(
         'GET',
-        `/monitor?projectId=${world.project.id}`,
+        `/monitor?pageSize=100&projectId=${world.project.id}`,
       )
     ).items,
   };
@@ -108,7 +110,12 @@ async function checkInvariants(world) {
     await checkSyncedRecords(world, phone, context);
     await checkPhone(world, phone, context, serverState);
   });
-  assert.deepEqual(world.link.serverErrors, []);
+  const { serverErrors } = world.link;
+  assert.deepEqual(
+    serverErrors,
+    [],
+    `The server failed: ${serverErrors.join('; ')}`,
+  );
   const reportedErrors = world.phones.flatMap(
     ({ services }) => services.crashReporter.reportedErrors,
   );

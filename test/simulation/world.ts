@@ -68,9 +68,11 @@ async function createOffice(environment) {
       }),
     );
   }
-  // Nobody reports on this one, so a transaction can keep it locked without blocking a push.
-  const lateCommitActivity = await createActivity(environment, teams[0], {
-    startDate,
+  // No step changes this team or reports on its activities, so nothing makes up for a skipped row.
+  const unchangingTeam = await createTeam(environment, project, {
+    name: 'East',
+    leader: users[0],
+    members: users.slice(1),
   });
   return {
     coordinator,
@@ -79,7 +81,7 @@ async function createOffice(environment) {
     template,
     teams,
     activities,
-    lateCommitActivity,
+    unchangingTeam,
   };
 }
 
