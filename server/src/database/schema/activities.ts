@@ -87,6 +87,15 @@ export const activities = pgTable(
       table.id,
     ),
     index('activities_template_index').on(table.templateId),
+    // The expression must equal the first key of Monitor's order.
+    index('activities_monitor_index').on(
+      table.orgId,
+      sql`(case ${table.status} when 'completion_requested' then 0 when 'in_progress' then 1 when 'released' then 2 else 3 end)`,
+      table.startDate.desc().nullsFirst(),
+      table.id,
+      table.status,
+      table.projectId,
+    ),
   ],
 );
 

@@ -1,0 +1,1 @@
+CREATE INDEX "activities_monitor_index" ON "activities" USING btree ("org_id",(case "status" when 'completion_requested' then 0 when 'in_progress' then 1 when 'released' then 2 else 3 end),"start_date" DESC NULLS FIRST,"id","status","project_id");
