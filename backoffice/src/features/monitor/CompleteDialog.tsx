@@ -23,7 +23,7 @@ export function CompleteDialog({
   const { notifySuccess } = useNotify();
   const completion = api.useMutation('post', '/admin/activities/complete');
 
-  async function complete() {
+  async function completeActivities() {
     const { completedCount, skippedCount } = await completion.mutateAsync({
       body: { activityIds },
     });
@@ -42,7 +42,7 @@ export function CompleteDialog({
           : t('monitor.complete.question', { count: activityIds.length })
       }
       confirmLabel={t('monitor.complete.action')}
-      onConfirm={complete}
+      onConfirm={completeActivities}
       onClose={onClose}
     >
       <Text>{t('monitor.complete.explanation')}</Text>
