@@ -3,6 +3,7 @@ import type { UseFormReturnType } from '@mantine/form';
 import { useWindowEvent } from '@mantine/hooks';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useBlocker } from 'react-router';
 import { useFormSubmit } from '../hooks/useFormSubmit';
 import { Dialog, DialogFooter, type DialogProps } from './Dialog';
 
@@ -27,6 +28,11 @@ export function FormDialog<Values>({
     onSubmit(values).then(onClose),
   );
 
+  // The dialog covers the page's links, so only Back and Forward can navigate away from it.
+  const blocker = useBlocker(
+    ({ historyAction }) => historyAction === 'POP' && form.isDirty(),
+  );
+
   useWindowEvent('beforeunload', event => {
     if (form.isDirty()) {
       event.preventDefault();
@@ -41,23 +47,24 @@ export function FormDialog<Values>({
     }
   }
 
+  function keepEditing() {
+    setIsDiscardRequested(false);
+    blocker.reset?.();
+  }
+
   return (
     <Dialog {...dialogProps} onClose={requestClose}>
       <form onSubmit={submission.handleSubmit}>
         <Stack gap="lg">{children}</Stack>
-        {isDiscardRequested ? (
+        {isDiscardRequested || blocker.state === 'blocked' ? (
           <DialogFooter key="discard">
             <Text fw={600} flex={1} role="alert">
               {t('common.discardQuestion')}
             </Text>
-            <Button
-              variant="default"
-              autoFocus
-              onClick={() => setIsDiscardRequested(false)}
-            >
+            <Button variant="default" autoFocus onClick={keepEditing}>
               {t('common.keepEditing')}
             </Button>
-            <Button color="error" onClick={onClose}>
+            <Button color="error" onClick={blocker.proceed ?? onClose}>
               {t('common.discard')}
             </Button>
           </DialogFooter>

@@ -9,7 +9,6 @@ export function getFilterProps(label: string, placeholder: string) {
     'aria-label': label,
     placeholder,
     clearable: true,
-    w: '19ch',
     className: 'filter-select',
     comboboxProps: { width: 'max-content', position: 'bottom-start' },
   } as const;
@@ -20,6 +19,7 @@ export function OptionSelect(props: SelectProps) {
   const { t } = useTranslation();
   return (
     <Select
+      openOnFocus={false}
       allowDeselect={false}
       checkIconPosition="right"
       rightSection={<Icon path={mdiChevronDown} size="sm" />}

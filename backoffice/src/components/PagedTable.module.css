@@ -1,5 +1,5 @@
 .frame {
-  overflow: hidden;
+  overflow: clip;
 }
 
 .table {
@@ -23,6 +23,10 @@
   color: var(--color-textMuted);
   font-size: var(--mantine-font-size-xs);
   font-weight: 600;
+}
+
+.table :is(th, td):first-child {
+  padding-inline-start: var(--mantine-spacing-md);
 }
 
 .table tbody td {

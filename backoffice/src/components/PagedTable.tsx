@@ -117,7 +117,7 @@ export function PagedTable<Row extends { id: string | number }>({
                 records={items}
                 columns={renderActions ? [...columns, actionsColumn] : columns}
                 pinLastColumn={Boolean(renderActions)}
-                horizontalSpacing="md"
+                horizontalSpacing="sm"
                 verticalSpacing="md"
                 highlightOnHover
                 noRecordsText=""

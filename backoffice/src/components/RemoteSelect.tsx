@@ -87,6 +87,10 @@ export function RemoteSelect({
           </div>
         </div>
       )}
+      onFocus={event => {
+        event.currentTarget.select();
+        props.onFocus?.(event);
+      }}
       onInput={({ currentTarget }) => setTypedText(currentTarget.value)}
       onDropdownOpen={() => setIsOpen(true)}
       onDropdownClose={() => {

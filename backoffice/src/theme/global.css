@@ -94,6 +94,13 @@ body {
 
 .mantine-Select-dropdown {
   max-width: min(60ch, 90vw);
+  box-shadow: var(--mantine-shadow-md);
+}
+
+.filter-select input {
+  field-sizing: content;
+  min-width: 14ch;
+  max-width: 26ch;
 }
 
 .filter-select input:not(:focus)::placeholder {

@@ -125,6 +125,7 @@ export const theme = createTheme({
         withInitialFocusPlaceholder: false,
       },
     },
+    Notifications: { defaultProps: { position: 'top-center' } },
     Popover: { defaultProps: { shadow: 'md' } },
     Progress: { defaultProps: { size: 'sm', radius: 'xl' } },
   },

@@ -1,4 +1,4 @@
-import { Anchor, Text } from '@mantine/core';
+import { Anchor, Text, type MantineTheme } from '@mantine/core';
 import type { DataTableColumn } from 'mantine-datatable';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/client';
@@ -7,9 +7,15 @@ import { useFormatters } from '../../hooks/useFormatters';
 
 type Activity = Schemas['Activity'];
 
+/** Narrow windows drop these columns, so that the status stays in view. */
+const SECONDARY_COLUMN = {
+  visibleMediaQuery: ({ breakpoints }: MantineTheme) =>
+    `(min-width: ${breakpoints.lg})`,
+};
+
 function renderName(name: string | null) {
   return name ? (
-    <Text lineClamp={2} maw="22ch" title={name}>
+    <Text truncate maw="15ch" title={name}>
       <bdi>{name}</bdi>
     </Text>
   ) : (
@@ -32,7 +38,7 @@ export function useActivityColumns(
           c="inherit"
           fw={600}
           ta="start"
-          miw="18ch"
+          miw="16ch"
           maw="36ch"
           lineClamp={2}
           title={activity.title}
@@ -54,16 +60,20 @@ export function useActivityColumns(
         teamName ? (
           renderName(teamName)
         ) : (
-          <Text c="warning">{t('activities.noTeam')}</Text>
+          <Text c="warning" truncate>
+            {t('activities.noTeam')}
+          </Text>
         ),
     },
     {
       accessor: 'templateName',
+      ...SECONDARY_COLUMN,
       title: t('common.template'),
       render: ({ templateName }) => renderName(templateName),
     },
     {
       accessor: 'locationName',
+      ...SECONDARY_COLUMN,
       title: t('activities.fields.location'),
       render: ({ locationName }) => renderName(locationName),
     },
@@ -75,6 +85,7 @@ export function useActivityColumns(
     },
     {
       accessor: 'plannedHours',
+      ...SECONDARY_COLUMN,
       title: t('activities.plannedColumn'),
       render: ({ plannedHours }) => (
         <Text ta="end" pe="lg" c={plannedHours ? undefined : 'dimmed'}>

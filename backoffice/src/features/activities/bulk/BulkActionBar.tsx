@@ -29,6 +29,7 @@ export function BulkActionBar({ list, onAction }: BulkActionBarProps) {
   return (
     <SelectionBar
       selection={list.selection}
+      hint={t('activities.selectionHint')}
       selectAll={{ totalCount, onSelect: list.selectAll }}
     >
       {SECONDARY_ACTIONS.map(action => (

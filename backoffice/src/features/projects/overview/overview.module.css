@@ -1,5 +1,6 @@
 .weeks {
   display: flex;
+  align-items: flex-start;
   gap: var(--mantine-spacing-xs);
   padding: var(--mantine-spacing-xs);
   overflow-x: auto;
