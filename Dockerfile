@@ -9,6 +9,7 @@ ENV NODE_ENV=production MEDIA_DIRECTORY=/data/media
 WORKDIR /app/server
 COPY --from=build /app/backoffice/dist ../backoffice/dist
 COPY --from=build /app/packages ../packages
+COPY --from=build /app/src/assets/fonts ../src/assets/fonts
 COPY --from=build /app/server ./
 RUN mkdir -p /data/media && chown node /data/media
 USER node

@@ -6,6 +6,7 @@ import {
   createSharedSession,
   type SharedSession,
 } from './database/sharedSession';
+import { createExportQueue, type ExportQueue } from './documents/exportQueue';
 import { createLogger } from './logger';
 import {
   createChangePublisher,
@@ -24,6 +25,7 @@ export interface AppContext {
   mediaStore: MediaStore;
   uploadLocker: Locker;
   changePublisher: ChangePublisher;
+  exportQueue: ExportQueue;
   logger: Logger;
   getNow: () => Date;
 }
@@ -49,13 +51,14 @@ export function createContext(
     mediaStore: config.s3
       ? createS3MediaStore(config.s3)
       : createDiskMediaStore(config.mediaDirectory),
+    exportQueue: createExportQueue(),
     uploadLocker: createUploadLocker(sharedSession),
     changePublisher: createChangePublisher(database.$client, logger),
   };
 }
 
 export async function closeContext(context: AppContext): Promise<void> {
-  await context.changePublisher.flush();
+  await context.changePublisher.flushChanges();
   context.mediaStore.close();
   await Promise.all([
     context.database.$client.end(),

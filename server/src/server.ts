@@ -22,7 +22,7 @@ export interface RunningServer {
   stop: () => Promise<void>;
 }
 
-async function listen(
+async function startListening(
   app: RequestListener,
   port: number,
   host: string | undefined,
@@ -48,9 +48,14 @@ export async function startServer(context: AppContext): Promise<RunningServer> {
   const metrics =
     metricsPort === undefined ? undefined : createMetrics(context);
   const metricsServer =
-    metrics && (await listen(metrics.app, metricsPort ?? 0, metricsHost));
+    metrics &&
+    (await startListening(metrics.app, metricsPort ?? 0, metricsHost));
   const stopMaintenance = await startMaintenance(context);
-  const httpServer = await listen(createApp(context, metrics), port, host);
+  const httpServer = await startListening(
+    createApp(context, metrics),
+    port,
+    host,
+  );
   const sockets = attachSocketServer(context, httpServer);
   return {
     port: getPort(httpServer),

@@ -13,7 +13,9 @@ export function publishChange(
   response: Response,
 ): void {
   const orgId: string | undefined = actor?.orgId ?? response.locals.orgId;
-  const isWrite = request.method !== 'GET' && request.method !== 'HEAD';
+  const isDownload = response.hasHeader('Content-Disposition');
+  const isWrite =
+    request.method !== 'GET' && request.method !== 'HEAD' && !isDownload;
   // A slice of a resumable upload changes nothing that a client shows.
   const isPartialUpload =
     request.get('Tus-Resumable') && !response.get('X-Remote-Key');

@@ -34,11 +34,11 @@ async function connectOffice({ email }, origin = server.url) {
 
 /** Notifications arrive in order, so a later one for another organisation proves that the earlier ones are through. */
 async function waitForDelivery() {
-  await server.context.changePublisher.flush();
+  await server.context.changePublisher.flushChanges();
   const { phone, worker } = await createPhoneFixture(server);
   const messages = await connectPhone(phone);
   server.context.changePublisher.publishOfficeChange(worker.orgId);
-  await server.context.changePublisher.flush();
+  await server.context.changePublisher.flushChanges();
   await expect.poll(() => messages, POLL_OPTIONS).toHaveLength(1);
 }
 

@@ -41,11 +41,11 @@ export async function spawnServer(server, environment = {}) {
   );
   child.stderr.pipe(process.stderr);
   const exit = once(child, 'exit');
-  async function stop(signal) {
+  async function stopProcess(signal) {
     child.kill(signal);
     return (await exit)[0];
   }
-  onTestFinished(() => stop('SIGKILL'));
+  onTestFinished(() => stopProcess('SIGKILL'));
   const port = await new Promise((resolve, reject) => {
     createInterface(child.stdout).on(
       'line',
@@ -56,7 +56,11 @@ export async function spawnServer(server, environment = {}) {
       reject(new Error(`The server process exited with code ${code}`)),
     );
   });
-  return { url: `http://127.0.0.1:${port}`, context: server.context, stop };
+  return {
+    url: `http://127.0.0.1:${port}`,
+    context: server.context,
+    stop: stopProcess,
+  };
 }
 
 /** The same signed-in phone, sending its requests to `url`. */

@@ -11,7 +11,7 @@ export interface ChangePublisher {
   /** Tells the back-office and the author's team leaders. Other phones get the totals at their next sync. */
   publishFieldChange: (orgId: string, userId: string) => void;
   /** Sends what is waiting for the coalescing delay. */
-  flush: () => Promise<void>;
+  flushChanges: () => Promise<void>;
 }
 
 export function createChangePublisher(
@@ -34,7 +34,7 @@ export function createChangePublisher(
   }
 
   /** Sync does not depend on live messages, so a failure is only logged. */
-  function flush() {
+  function flushChanges() {
     lastFlush = lastFlush
       .then(sendPending)
       .catch(error => logger.warn({ err: error }, 'Publishing changes failed'));
@@ -43,7 +43,7 @@ export function createChangePublisher(
 
   function addRoom(room: string) {
     pending.rooms.add(room);
-    timer ??= setTimeout(flush, COALESCING_DELAY_MS);
+    timer ??= setTimeout(flushChanges, COALESCING_DELAY_MS);
   }
 
   return {
@@ -55,6 +55,6 @@ export function createChangePublisher(
       addRoom(getOfficeRoom(orgId));
       pending.authorIds.add(userId);
     },
-    flush,
+    flushChanges,
   };
 }
