@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { templateVersions } from '../../src/database/schema';
 import {
@@ -5,6 +6,7 @@ import {
   createCoordinator,
   createFieldFixture,
   createTemplate,
+  signInPhone,
 } from '../support/factories';
 import { setUpServer } from '../support/setUpServer';
 import {
@@ -65,6 +67,28 @@ describe('activity review', () => {
         { type: 'update', userName: 'Test Worker' },
       ],
     });
+  });
+
+  it("dates the start of work by the phone's clock", async () => {
+    const fixture = await createFieldFixture(server);
+    const { client } = await signInPhone(server, fixture.worker);
+    const createdAt = '2026-03-02T08:00:00.000Z';
+    await client
+      .post('/sync/push')
+      .send({
+        items: [
+          {
+            type: 'activity_start',
+            id: randomUUID(),
+            activityId: fixture.activity.id,
+            createdAt,
+          },
+        ],
+      })
+      .expect(200);
+    expect((await getBody(fixture, 'timeline')).items).toMatchObject([
+      { action: 'start', createdAt },
+    ]);
   });
 
   it('shows a result with the fields of the version that it was written on', async () => {

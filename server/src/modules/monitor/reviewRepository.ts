@@ -98,7 +98,11 @@ export async function findAttachmentPage(
       .from(attachments)
       .innerJoin(users, eq(users.id, attachments.userId))
       .where(filter)
-      .orderBy(desc(attachments.createdAt), attachments.id)
+      .orderBy(
+        desc(attachments.createdAt),
+        attachments.fileName,
+        attachments.id,
+      )
       .limit(query.pageSize)
       .offset(getPageOffset(query)),
     executor.$count(attachments, filter),

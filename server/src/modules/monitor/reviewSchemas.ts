@@ -11,10 +11,9 @@ import { monitoredActivitySchema } from './schemas';
 
 export const RECORD_TYPES = ['time_entry', 'update', 'result'] as const;
 
-/** Completion requests are read from their own table instead, which has their note. */
+/** Changes made on a phone are read from `statusRequests`, which has their note and the phone's time. */
 export const AUDITED_STATUS_ACTIONS = [
   'release',
-  'start',
   'reject_completion',
   'complete',
   'reopen',
@@ -88,7 +87,11 @@ export const timelineItemSchema = z
     z.object({
       type: z.literal('status_change'),
       id: z.string(),
-      action: z.enum([...AUDITED_STATUS_ACTIONS, 'request_completion']),
+      action: z.enum([
+        ...AUDITED_STATUS_ACTIONS,
+        'start',
+        'request_completion',
+      ]),
       /** Null when an API key acted. */
       userName: z.string().nullable(),
       createdAt: timestampSchema,

@@ -12,7 +12,7 @@ import {
 import type { PageQuery, TimelineItem, TimelineQuery } from './reviewSchemas';
 import {
   findAuditedStatusChanges,
-  findCompletionRequests,
+  findStatusRequests,
   findResults,
   findTimeEntries,
   findTimelineKeyPage,
@@ -73,7 +73,7 @@ export async function listTimeline(
     findUpdates(database, listIds('update')),
     findResults(database, listIds('result')),
     findTimeEntries(database, listIds('time_entry')),
-    findCompletionRequests(database, listIds('status_request')),
+    findStatusRequests(database, listIds('status_request')),
     findAuditedStatusChanges(database, listIds('audit_log')),
   ]);
   const listAttachments = (recordId: string) =>

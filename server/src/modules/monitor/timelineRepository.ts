@@ -39,7 +39,7 @@ export async function findTimelineKeyPage(
   const keys = sql`(
     ${sql.join(recordKeys, sql` union all `)}
     union all select 'status_request', id::text, created_at from ${statusRequests}
-      where activity_id = ${activityId} and type = 'completion_request'
+      where activity_id = ${activityId}
     union all select 'audit_log', id::text, at from ${auditLogs}
       where entity_id = ${activityId} and entity_type = 'activity' and action in ${AUDITED_STATUS_ACTIONS}
   ) as keys`;
@@ -131,12 +131,14 @@ export function findResults(executor: Executor, ids: string[]) {
     .where(matchAnyId(results.id, ids));
 }
 
-export function findCompletionRequests(executor: Executor, ids: string[]) {
+export function findStatusRequests(executor: Executor, ids: string[]) {
   return executor
     .select({
       id: statusRequests.id,
       type: sql<'status_change'>`'status_change'`,
-      action: sql<'request_completion'>`'request_completion'`,
+      action: sql<
+        'start' | 'request_completion'
+      >`case ${statusRequests.type} when 'activity_start' then 'start' else 'request_completion' end`,
       userName: users.displayName,
       createdAt: statusRequests.createdAt,
       note: statusRequests.note,
