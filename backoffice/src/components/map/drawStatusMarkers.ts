@@ -1,4 +1,5 @@
 import { statusTones } from '@waypost/design-tokens';
+import { ACTIVITY_STATUSES } from '@waypost/domain';
 import type { TFunction } from 'i18next';
 import * as leaflet from 'leaflet';
 import {
@@ -46,6 +47,8 @@ export function drawStatusMarkers(
       );
       const isListable = members.every(member => member.activityCount === 1);
       if (!isOnePosition || !isListable) {
+        // Zooming redraws the markers, including the one that has focus.
+        map.getContainer().focus({ preventScroll: true });
         map.setView(position, map.getZoom() + CLUSTER_ZOOM_STEP);
         return;
       }
@@ -69,11 +72,17 @@ export function drawStatusMarkers(
     listMembers: () => MapPoint[],
   ) => {
     const count = sumStatusCounts(counts);
+    const statusLabels = ACTIVITY_STATUSES.filter(
+      status => counts[status] > 0,
+    ).map(
+      status =>
+        `${t(`common.status.${status}`)} ${countFormat.format(counts[status])}`,
+    );
     const icon = createClusterIcon(counts, countFormat.format(count));
     addMarkerButton(
       layer,
       leaflet.marker(position, { icon }),
-      t('map.cluster', { count }),
+      [t('map.cluster', { count }), ...statusLabels].join(' · '),
       () => expandCluster(position, listMembers()),
     );
   };

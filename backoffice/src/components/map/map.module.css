@@ -24,7 +24,7 @@
 
 .map :global(.leaflet-bar a),
 .map :global(.leaflet-bar a:hover),
-.map :global(.leaflet-control-attribution),
+.map :global(.leaflet-control.leaflet-control-attribution),
 .map :global(.leaflet-control-scale-line),
 .map :global(.leaflet-tooltip),
 .map :global(.leaflet-popup-content-wrapper),
@@ -33,6 +33,10 @@
   background: var(--color-surface);
   color: var(--color-textSecondary);
   text-shadow: none;
+}
+
+.map :global(.leaflet-control-scale-line) {
+  border-color: var(--color-inputOutline);
 }
 
 .map :global(.leaflet-tooltip)::before {

@@ -25,7 +25,7 @@ export function useLeafletMap() {
     staleTime: Infinity,
   });
   const tileUrl = config.data?.tileUrl;
-  const readyMap = config.isPending ? null : map;
+  const readyMap = config.isFetched ? map : null;
 
   const containerRef = useCallback((container: HTMLDivElement) => {
     container.style.background = MAP_COLORS.sea;

@@ -24,6 +24,7 @@ export function DailyTimeChart({ days }: DailyTimeChartProps) {
   return (
     <BarChart
       h="100%"
+      px="xs"
       dir="ltr"
       data={data}
       dataKey="day"
@@ -40,7 +41,12 @@ export function DailyTimeChart({ days }: DailyTimeChartProps) {
       textColor="var(--color-textMuted)"
       barProps={{ radius: [spacing.xs, spacing.xs, 0, 0] }}
       barChartProps={{ title: t('monitor.chart.title'), barCategoryGap: '12%' }}
-      xAxisProps={{ minTickGap: spacing.xxxl, reversed: isRightToLeft }}
+      xAxisProps={{
+        // The chart's geometry needs `dir="ltr"`, so each date is isolated to keep its own direction.
+        tickFormatter: day => `\u2068${day}\u2069`,
+        minTickGap: spacing.xxxl,
+        reversed: isRightToLeft,
+      }}
       yAxisProps={{
         width: 'auto',
         tickCount: 3,

@@ -1,4 +1,4 @@
-import { Button, Menu } from '@mantine/core';
+import { Button, Menu, useMatches } from '@mantine/core';
 import { mdiChartBoxOutline, mdiCheck } from '@mdi/js';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { isActionAllowed } from '@waypost/domain';
@@ -34,6 +34,10 @@ export function MonitorTable({ monitor, query }: MonitorTableProps) {
   const { t } = useTranslation();
   const { setOpenActivityId } = monitor;
   const columns = useMonitorColumns(setOpenActivityId);
+  const hasRoomForButton = useMatches(
+    { base: false, md: true },
+    { getInitialValueInEffect: false },
+  );
   const selection = useSelection(monitor.filters);
   const { notifySuccess, notifyError } = useNotify();
   const reopen = api.useMutation('post', '/admin/activities/{id}/reopen', {
@@ -48,7 +52,7 @@ export function MonitorTable({ monitor, query }: MonitorTableProps) {
 
   function renderActions({ id, title, status }: Activity) {
     const requestCompletion = () => setCompletion({ activityIds: [id], title });
-    if (status === 'completion_requested') {
+    if (status === 'completion_requested' && hasRoomForButton) {
       return (
         <Button
           size="xs"

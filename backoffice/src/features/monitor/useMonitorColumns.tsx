@@ -1,4 +1,4 @@
-import { Anchor, Progress, Text } from '@mantine/core';
+import { Anchor, Box, Progress, Text } from '@mantine/core';
 import { calculateProgressPercent } from '@waypost/domain';
 import type { DataTableColumn } from 'mantine-datatable';
 import { useTranslation } from 'react-i18next';
@@ -36,7 +36,7 @@ export function useMonitorColumns(
     {
       accessor: 'title',
       title: t('monitor.columns.activity'),
-      render: ({ id, title, projectName }) => (
+      render: ({ id, title, projectName, teamName }) => (
         <>
           <Anchor
             component="button"
@@ -51,6 +51,10 @@ export function useMonitorColumns(
           </Anchor>
           <Text size="xs" c="dimmed" lineClamp={1}>
             <bdi>{projectName}</bdi>
+            <Box component="span" hiddenFrom="xl">
+              {' · '}
+              <bdi>{teamName}</bdi>
+            </Box>
           </Text>
         </>
       ),
@@ -58,7 +62,7 @@ export function useMonitorColumns(
     {
       accessor: 'teamName',
       title: t('common.team'),
-      visibleMediaQuery: theme => `(min-width: ${theme.breakpoints.lg})`,
+      visibleMediaQuery: theme => `(min-width: ${theme.breakpoints.xl})`,
       render: ({ teamName }) => <bdi>{teamName}</bdi>,
     },
     {
@@ -76,7 +80,7 @@ export function useMonitorColumns(
       accessor: 'lastReportAt',
       title: t('monitor.columns.lastReport'),
       noWrap: true,
-      visibleMediaQuery: theme => `(min-width: ${theme.breakpoints.md})`,
+      visibleMediaQuery: theme => `(min-width: ${theme.breakpoints.lg})`,
       render: ({ lastReportAt }) => (
         <Text c="dimmed">
           {lastReportAt

@@ -29,7 +29,7 @@ export function ReviewContent({
   return (
     <>
       <Stack gap="sm" px="xl" pb="md">
-        <Drawer.Title>
+        <Drawer.Title fz="lg" fw={700} lh="xs" className={classes.userText}>
           <bdi>{activity.title}</bdi>
         </Drawer.Title>
         <Group gap="sm" role="status">

@@ -11,7 +11,6 @@ import { UnsyncedPhonesWarning } from '../UnsyncedPhonesWarning';
 import { ReasonDialog } from './ReasonDialog';
 import classes from './review.module.css';
 
-/** Shows no notification, which would cover its buttons: the status above shows the outcome. */
 export function ReviewFooter({
   activity: { id, status },
 }: {

@@ -50,6 +50,7 @@ export function ConditionEditor({ editor, field, index }: FieldEditorProps) {
           field.conditionFieldId === null ? NO_CONDITION : (source?.id ?? null)
         }
         onChange={setSource}
+        styles={{ input: { unicodeBidi: 'plaintext' } }}
       />
       {source && (
         <MultiSelect

@@ -10,6 +10,7 @@ import { QueryContent } from '../../../components/QueryContent';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { PhonePreview } from '../preview/PhonePreview';
 import type { TemplateContent } from '../templateDraft';
+import classes from './builder.module.css';
 
 const PAGE_SIZE = 8;
 
@@ -59,16 +60,10 @@ export function VersionsDialog({
                   key={version}
                   component="button"
                   bdrs="md"
-                  active={version === selectedVersion}
                   aria-pressed={version === selectedVersion}
                   label={t('templates.versions.name', { version })}
                   description={`${formatDateTime(createdAt)} · ${t('templates.fieldCount', { count: fieldCount })}`}
-                  styles={{
-                    description: {
-                      color: 'var(--color-textSecondary)',
-                      opacity: 1,
-                    },
-                  }}
+                  className={classes.version}
                   onClick={() => setSelectedVersion(version)}
                 />
               ))}

@@ -46,3 +46,14 @@
   display: flex;
   color: var(--color-primary);
 }
+
+.version[aria-pressed='true'] {
+  background: var(--color-primaryContainer);
+  color: var(--tone-info-text);
+  font-weight: 600;
+}
+
+.version :global(.mantine-NavLink-description) {
+  color: var(--color-textSecondary);
+  font-weight: 400;
+}
