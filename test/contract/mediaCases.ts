@@ -12,7 +12,7 @@ function uploadFile(phone, attachmentId, content) {
 }
 
 function createTusRequests(phone, attachmentId) {
-  const send = (method, path, headers = {}, body = undefined) =>
+  const sendTusRequest = (method, path, headers = {}, body = undefined) =>
     phone.send(`/media/uploads${path}`, {
       method,
       body,
@@ -20,13 +20,13 @@ function createTusRequests(phone, attachmentId) {
     });
   return {
     createUpload: () =>
-      send('POST', '', {
+      sendTusRequest('POST', '', {
         'Upload-Length': '10',
         'Upload-Metadata': `attachmentId ${btoa(attachmentId)}`,
       }),
-    fetchState: () => send('HEAD', `/${attachmentId}`),
+    fetchState: () => sendTusRequest('HEAD', `/${attachmentId}`),
     uploadSlice: (offset, slice) =>
-      send(
+      sendTusRequest(
         'PATCH',
         `/${attachmentId}`,
         {

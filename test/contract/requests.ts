@@ -31,7 +31,7 @@ export async function signIn(backend, user) {
   const { body: session } = await sendRequest(backend, '/auth/qr', {
     json: { qrToken },
   });
-  const send = (path, init = {}) =>
+  const sendAuthorized = (path, init = {}) =>
     sendRequest(backend, path, {
       ...init,
       headers: {
@@ -41,11 +41,12 @@ export async function signIn(backend, user) {
     });
   return {
     ...session,
-    send,
+    send: sendAuthorized,
     push: async (...items) =>
-      (await send('/sync/push', { json: { items } })).body.itemStatuses,
+      (await sendAuthorized('/sync/push', { json: { items } })).body
+        .itemStatuses,
     pull: async (query = {}) =>
-      (await send(`/sync/pull?${new URLSearchParams(query)}`)).body,
+      (await sendAuthorized(`/sync/pull?${new URLSearchParams(query)}`)).body,
   };
 }
 

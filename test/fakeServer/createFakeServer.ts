@@ -102,9 +102,12 @@ export function createFakeServer({
           server.clock.schedule(resolve, switches.delayMs),
         );
       }
-      const forward = (forwardedRequest = request) =>
+      const forwardRequest = (forwardedRequest = request) =>
         routeRequest(server, forwardedRequest);
-      return interceptors.get(pathname)?.(request, forward) ?? forward();
+      return (
+        interceptors.get(pathname)?.(request, forwardRequest) ??
+        forwardRequest()
+      );
     },
   };
   return server;

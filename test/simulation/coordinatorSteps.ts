@@ -50,28 +50,28 @@ function changeTeam({ random, teams, users, sendAdminRequest }) {
   });
 }
 
-async function voidRecord(world) {
-  const records = await listServerRecords(world);
-  const record = world.random.pickItem(
+async function voidRecord(scenario) {
+  const records = await listServerRecords(scenario);
+  const record = scenario.random.pickItem(
     records.filter(({ recordType }) =>
       ['time_entry', 'update', 'result'].includes(recordType),
     ),
   );
   if (record) {
-    await world.sendAdminRequest('POST', `/records/${record.id}/void`, {
+    await scenario.sendAdminRequest('POST', `/records/${record.id}/void`, {
       recordType: record.recordType,
       reason: 'Mistake',
     });
   }
 }
 
-function enterTime(world) {
+function enterTime(scenario) {
   const entry = {
-    userId: world.random.pickItem(world.users).id,
+    userId: scenario.random.pickItem(scenario.users).id,
     date: getLocalDate(new Date()),
     minutes: 300,
   };
-  return sendActivityAction(world, 'time-entries', {
+  return sendActivityAction(scenario, 'time-entries', {
     ...entry,
     reason: 'Paper form',
   });
@@ -98,15 +98,18 @@ export const COORDINATOR_STEPS = [
   [1.5, { name: 'release', run: releaseActivity }],
   [
     2,
-    { name: 'complete', run: world => sendActivityAction(world, 'complete') },
+    {
+      name: 'complete',
+      run: scenario => sendActivityAction(scenario, 'complete'),
+    },
   ],
   [2, { name: 'reopen', run: reopenActivity }],
   [
     1,
     {
       name: 'send back',
-      run: world =>
-        sendActivityAction(world, 'reject-completion', {
+      run: scenario =>
+        sendActivityAction(scenario, 'reject-completion', {
           reason: 'Photos missing',
         }),
     },

@@ -2,7 +2,7 @@ import { createActivity } from '../../server/test/support/factories';
 
 const DAY_MS = 86_400_000;
 
-function toggleNetwork(_world, { services: { network } }) {
+function toggleNetwork(_scenario, { services: { network } }) {
   network.setState({ isOnline: !network.getState().isOnline });
 }
 
@@ -81,14 +81,14 @@ export const FAULT_STEPS = [
     2,
     {
       name: 'push message',
-      run: (_world, phone) => phone.services.push.emitSampleMessage(),
+      run: (_scenario, phone) => phone.services.push.emitSampleMessage(),
     },
   ],
   [
     1,
     {
       name: 'return to the foreground',
-      run: (_world, phone) => phone.services.lifecycle.setForeground(true),
+      run: (_scenario, phone) => phone.services.lifecycle.setForeground(true),
     },
   ],
   [

@@ -17,9 +17,9 @@ function isBlocked({ marker }) {
 }
 
 /** Invariant 5. It holds at all times, so it is also checked between faults. */
-export async function checkSyncedRecords(world, phone, { database, user }) {
+export async function checkSyncedRecords(scenario, phone, { database, user }) {
   const phoneRecords = await listPhoneRecords(database);
-  const serverRecords = await listServerRecords(world);
+  const serverRecords = await listServerRecords(scenario);
   for (const { id, marker } of phoneRecords.filter(
     ({ syncState }) => syncState === 'synced',
   )) {
@@ -28,7 +28,7 @@ export async function checkSyncedRecords(world, phone, { database, user }) {
       stored,
       `Invariant 5: record ${marker} shows as synced, but the server lacks it`,
     );
-    const save = world.savesByMarker.get(marker);
+    const save = scenario.savesByMarker.get(marker);
     if (save?.phone === phone && save.userId === user.id) {
       assert.deepEqual(
         stored.storedHashes,
@@ -182,7 +182,7 @@ async function checkPhoneMatchesServer({
 
 /** Checks invariants 1, 3 and 4 for one user's data on one phone, after the faults have stopped. */
 export async function checkPhone(
-  world,
+  scenario,
   phone,
   { database, user },
   serverState,
@@ -193,9 +193,9 @@ export async function checkPhone(
     database,
     user,
     phoneRecords: await listPhoneRecords(database),
-    serverActivities: await listServerActivities(world, user.id),
+    serverActivities: await listServerActivities(scenario, user.id),
   };
-  checkNothingLost(world, state);
+  checkNothingLost(scenario, state);
   await checkNothingHeldBack(state);
   await checkPhoneMatchesServer(state).catch(error => {
     throw new Error(

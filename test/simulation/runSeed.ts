@@ -12,7 +12,7 @@ import {
 } from './invariants';
 import { listServerRecords } from './serverQueries';
 import { USER_STEPS } from './userSteps';
-import { createWorld } from './world';
+import { createScenario } from './scenario';
 
 export const DEFAULT_STEP_COUNT = 200;
 
@@ -24,14 +24,16 @@ const STEPS = [
     5,
     {
       name: 'check synced records',
-      run: (world, phone) =>
-        phone.runAsUser(context => checkSyncedRecords(world, phone, context)),
+      run: (scenario, phone) =>
+        phone.runAsUser(context =>
+          checkSyncedRecords(scenario, phone, context),
+        ),
     },
   ],
 ];
 
-async function runSteps(world, stepCount, stepLog) {
-  const { random, link, phones } = world;
+async function runSteps(scenario, stepCount, stepLog) {
+  const { random, link, phones } = scenario;
   for (const phone of phones) {
     await phone.runAsUser(({ synchronizer }) => synchronizer.waitUntilIdle());
   }
@@ -41,8 +43,8 @@ async function runSteps(world, stepCount, stepLog) {
     const step = random.pickWeighted(STEPS);
     const phone = random.pickItem(phones);
     stepLog.push(`${index}: ${step.name} (${phone.name})`);
-    world.countEvent(step.name);
-    await step.run(world, phone);
+    scenario.countEvent(step.name);
+    await step.run(scenario, phone);
     // Otherwise the phone's sync overlaps the next steps.
     if (random.getBoolean(0.3)) {
       await phone.waitUntilIdle();
@@ -93,30 +95,30 @@ async function visitEachUser({ phones }, action) {
   }
 }
 
-async function checkInvariants(world) {
-  await visitEachUser(world);
+async function checkInvariants(scenario) {
+  await visitEachUser(scenario);
   const serverState = {
-    serverRecords: await listServerRecords(world),
+    serverRecords: await listServerRecords(scenario),
     monitorRows: (
-      await world.sendAdminRequest(
+      await scenario.sendAdminRequest(
         'GET',
-        `/monitor?pageSize=100&projectId=${world.project.id}`,
+        `/monitor?pageSize=100&projectId=${scenario.project.id}`,
       )
     ).items,
   };
-  checkStoredOnce(world, serverState.serverRecords);
+  checkStoredOnce(scenario, serverState.serverRecords);
   checkMonitorTotals(serverState);
-  await visitEachUser(world, async (phone, context) => {
-    await checkSyncedRecords(world, phone, context);
-    await checkPhone(world, phone, context, serverState);
+  await visitEachUser(scenario, async (phone, context) => {
+    await checkSyncedRecords(scenario, phone, context);
+    await checkPhone(scenario, phone, context, serverState);
   });
-  const { serverErrors } = world.link;
+  const { serverErrors } = scenario.link;
   assert.deepEqual(
     serverErrors,
     [],
     `The server failed: ${serverErrors.join('; ')}`,
   );
-  const reportedErrors = world.phones.flatMap(
+  const reportedErrors = scenario.phones.flatMap(
     ({ services }) => services.crashReporter.reportedErrors,
   );
   assert.deepEqual(
@@ -131,22 +133,22 @@ export async function runSeed(
   seed,
   { stepCount = DEFAULT_STEP_COUNT, eventCounts = {} } = {},
 ) {
-  const world = await createWorld(environment, seed, name => {
+  const scenario = await createScenario(environment, seed, name => {
     eventCounts[name] = (eventCounts[name] ?? 0) + 1;
   });
   const stepLog = [];
   try {
-    await runSteps(world, stepCount, stepLog);
-    await stopFaults(world);
-    await checkInvariants(world);
+    await runSteps(scenario, stepCount, stepLog);
+    await stopFaults(scenario);
+    await checkInvariants(scenario);
   } catch (error) {
     throw new Error(
       `Seed ${seed} failed. ${error.message}\nLast steps: ${stepLog.slice(-8).join('; ')}`,
       { cause: error },
     );
   } finally {
-    world.phones.forEach(phone => phone.dispose());
-    await world.link.waitUntilIdle();
-    world.link.close();
+    scenario.phones.forEach(phone => phone.dispose());
+    await scenario.link.waitUntilIdle();
+    scenario.link.close();
   }
 }

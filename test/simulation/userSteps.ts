@@ -59,12 +59,12 @@ const SAVE_FUNCTIONS = {
       ).error === null
     );
   },
-  async update(world, context, save, input) {
+  async update(scenario, context, save, input) {
     const files = await importFiles(
-      world,
+      scenario,
       context,
       save,
-      world.random.pickItem([0, 0, 1, 2]),
+      scenario.random.pickItem([0, 0, 1, 2]),
     );
     const position = { lat: -1.2921, lng: 36.8219 };
     return (
@@ -78,14 +78,14 @@ const SAVE_FUNCTIONS = {
       })) !== null
     );
   },
-  async result(world, context, save, input) {
+  async result(scenario, context, save, input) {
     const [photo] = await importFiles(
-      world,
+      scenario,
       context,
       save,
-      world.random.getInteger(0, 1),
+      scenario.random.getInteger(0, 1),
     );
-    const template = { templateId: world.template.id, templateVersion: 1 };
+    const template = { templateId: scenario.template.id, templateVersion: 1 };
     return (
       (await submitResult(context, {
         ...input,
@@ -95,24 +95,24 @@ const SAVE_FUNCTIONS = {
       })) !== null
     );
   },
-  completion_request: (_world, context, save, input) =>
+  completion_request: (_scenario, context, save, input) =>
     requestCompletion(context, { ...input, note: save.marker }),
 };
 
 /** A save that was interrupted stays in the ledger without `isSaved`: it may exist, but only whole and once. */
 async function saveRecord(
-  world,
+  scenario,
   phone,
   context,
   recordType,
   { replacedRecord = undefined, markerSuffix = '' } = {},
 ) {
   const activityId =
-    replacedRecord?.activityId ?? (await pickOpenActivityId(world, context));
+    replacedRecord?.activityId ?? (await pickOpenActivityId(scenario, context));
   if (!activityId) {
     return false;
   }
-  const marker = `${String(world.savesByMarker.size).padStart(4, '0')}${markerSuffix}`;
+  const marker = `${String(scenario.savesByMarker.size).padStart(4, '0')}${markerSuffix}`;
   const save = {
     marker,
     phone,
@@ -122,18 +122,18 @@ async function saveRecord(
     hashes: [],
     replacedMarker: replacedRecord?.marker,
   };
-  world.savesByMarker.set(marker, save);
-  save.isSaved = await SAVE_FUNCTIONS[recordType](world, context, save, {
+  scenario.savesByMarker.set(marker, save);
+  save.isSaved = await SAVE_FUNCTIONS[recordType](scenario, context, save, {
     activityId,
     correctedRecordId: replacedRecord?.id,
   });
-  world.countEvent(save.isSaved ? 'savedRecord' : 'refusedSave');
+  scenario.countEvent(save.isSaved ? 'savedRecord' : 'refusedSave');
   return save.isSaved;
 }
 
-async function resolveRejection(world, phone, context) {
+async function resolveRejection(scenario, phone, context) {
   const records = await listPhoneRecords(context.database);
-  const record = world.random.pickItem(
+  const record = scenario.random.pickItem(
     records.filter(
       ({ failureCause, marker }) => failureCause === 'rejected' && marker,
     ),
@@ -141,24 +141,24 @@ async function resolveRejection(world, phone, context) {
   if (!record) {
     return;
   }
-  const action = world.random.pickItem(['retry', 'correction', 'discard']);
-  world.countEvent(action);
+  const action = scenario.random.pickItem(['retry', 'correction', 'discard']);
+  scenario.countEvent(action);
   if (action === 'retry') {
     await context.synchronizer.retryRecord(record.id);
     return;
   }
-  const save = world.savesByMarker.get(record.marker);
+  const save = scenario.savesByMarker.get(record.marker);
   save.isRemovalRequested = true;
   save.isRemovalRequested =
     action === 'correction' && record.recordType !== 'completion_request'
-      ? await saveRecord(world, phone, context, record.recordType, {
+      ? await saveRecord(scenario, phone, context, record.recordType, {
           replacedRecord: record,
         })
       : await discardRecord(context, record.id);
 }
 
-async function startWork(world, _phone, context) {
-  const activityId = await pickOpenActivityId(world, context);
+async function startWork(scenario, _phone, context) {
+  const activityId = await pickOpenActivityId(scenario, context);
   if (activityId) {
     await startActivity(context, { activityId });
     await discardTimer(context);
@@ -175,8 +175,10 @@ function defineUserStep(weight, name, action) {
     weight,
     {
       name,
-      run: (world, phone) =>
-        phone.runAsUser((context, app) => action(world, phone, context, app)),
+      run: (scenario, phone) =>
+        phone.runAsUser((context, app) =>
+          action(scenario, phone, context, app),
+        ),
     },
   ];
 }
@@ -188,24 +190,24 @@ export const USER_STEPS = [
     [4, 'result'],
     [3, 'completion_request'],
   ].map(([weight, recordType]) =>
-    defineUserStep(weight, `save ${recordType}`, (world, phone, context) =>
-      saveRecord(world, phone, context, recordType),
+    defineUserStep(weight, `save ${recordType}`, (scenario, phone, context) =>
+      saveRecord(scenario, phone, context, recordType),
     ),
   ),
   defineUserStep(
     0.15,
     'save a record that the firewall blocks',
-    (world, phone, context) =>
-      saveRecord(world, phone, context, 'update', {
+    (scenario, phone, context) =>
+      saveRecord(scenario, phone, context, 'update', {
         markerSuffix: BLOCKED_TEXT,
       }),
   ),
   defineUserStep(2, 'start an activity', startWork),
   defineUserStep(6, 'retry, correct or discard', resolveRejection),
-  defineUserStep(2, 'pull to refresh', (_world, _phone, context) =>
+  defineUserStep(2, 'pull to refresh', (_scenario, _phone, context) =>
     context.synchronizer.syncNow(),
   ),
-  defineUserStep(1, 'clean up storage', (_world, _phone, context) =>
+  defineUserStep(1, 'clean up storage', (_scenario, _phone, context) =>
     cleanUpStorage(context),
   ),
   defineUserStep(1, 'sign out', switchUser),

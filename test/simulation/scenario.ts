@@ -86,7 +86,7 @@ async function createOffice(environment) {
 }
 
 /** An organisation of its own with three phones. The third is shared, and one of its users also has the second. */
-export async function createWorld(environment, seed, countEvent) {
+export async function createScenario(environment, seed, countEvent) {
   const office = await createOffice(environment);
   const link = createFaultyLink({ environment, countEvent });
   const [firstUser, secondUser, thirdUser] = office.users;
