@@ -9,16 +9,16 @@ import { useLocale } from './useLocale';
 /** A template's texts in the user's language, by the fallback order. */
 export function useTemplateText() {
   const { locale, organisationLocale } = useLocale();
-  const translate = (text: LocalizedText) =>
+  const translateText = (text: LocalizedText) =>
     getLocalizedText(text, locale, organisationLocale);
   return {
-    getFieldLabel: (field: TemplateField) => translate(field.label),
+    getFieldLabel: (field: TemplateField) => translateText(field.label),
     getOptionLabel: (field: TemplateField, option: string) =>
-      translate(field.optionLabels?.[option] ?? {}) || option,
+      translateText(field.optionLabels?.[option] ?? {}) || option,
     /** `declarationText` stands for the organisation's language unless that has a translation. */
     getDeclaration: (template: Template | undefined) =>
       template?.declarationText
-        ? translate({
+        ? translateText({
             [organisationLocale]: template.declarationText,
             ...template.declarationTranslations,
           })

@@ -127,7 +127,10 @@ export function DraftScreen({
           title={t('reporting.draft.leaveTitle')}
           message={t('reporting.draft.saveFailed')}
           confirmLabel={t('reporting.draft.leave')}
-          onConfirm={() => navigation.dispatch(blockedAction)}
+          onConfirm={() => {
+            setBlockedAction(null);
+            navigation.dispatch(blockedAction);
+          }}
           onDismiss={() => setBlockedAction(null)}
         />
       )}
