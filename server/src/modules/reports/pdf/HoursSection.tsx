@@ -1,0 +1,97 @@
+import { View } from '@react-pdf/renderer';
+import type { ProjectReport } from '../projectReportService';
+import { Label, Row, Section } from './primitives';
+import { useReportTools } from './reportContext';
+import { Table } from './Table';
+import { accents, RULE, spacing } from './theme';
+import { listTimeBuckets } from './timeBuckets';
+
+const CHART_HEIGHT = 72;
+const MAX_BAR_WIDTH = 36;
+const DATE_FORMATS = {
+  day: { day: 'numeric', month: 'short' },
+  week: { day: 'numeric', month: 'short' },
+  month: { month: 'short', year: 'numeric' },
+  year: { year: 'numeric' },
+} as const;
+
+function HoursChart({ unit, buckets }: ReturnType<typeof listTimeBuckets>) {
+  const { formatDate, formatHours } = useReportTools();
+  const maxMinutes = Math.max(...buckets.map(({ minutes }) => minutes));
+  return (
+    <View style={{ marginBottom: spacing.md }}>
+      <Row
+        style={{ gap: spacing.xs, alignItems: 'flex-end', borderBottom: RULE }}
+      >
+        {buckets.map(({ startDate, minutes }) => (
+          <View key={startDate} style={{ flex: 1, alignItems: 'center' }}>
+            <Label variant="caption">{formatHours(minutes)}</Label>
+            <View
+              style={{
+                width: '80%',
+                maxWidth: MAX_BAR_WIDTH,
+                height: (CHART_HEIGHT * minutes) / maxMinutes,
+                backgroundColor: accents.info.accent,
+              }}
+            />
+          </View>
+        ))}
+      </Row>
+      <Row style={{ gap: spacing.xs, marginTop: spacing.xs }}>
+        {buckets.map(({ startDate }) => (
+          <Label
+            key={startDate}
+            variant="caption"
+            align="center"
+            style={{ flex: 1 }}
+          >
+            {formatDate(startDate, DATE_FORMATS[unit])}
+          </Label>
+        ))}
+      </Row>
+    </View>
+  );
+}
+
+export function HoursSection({ time }: Pick<ProjectReport, 'time'>) {
+  const { t, formatHours, formatNumber } = useReportTools();
+  const title = t('report.hoursWorked');
+  if (time.days.length === 0) {
+    return (
+      <Section title={title} lead={<Label>{t('report.noHours')}</Label>} />
+    );
+  }
+  const chart = listTimeBuckets(time.days);
+  const rows = [
+    ...time.teams,
+    ...(time.teams.length > 1
+      ? [{ ...time.total, teamName: t('timesheet.total') }]
+      : []),
+  ];
+  return (
+    <Section
+      title={title}
+      note={t(`report.hoursPer.${chart.unit}`)}
+      lead={<HoursChart {...chart} />}
+    >
+      <Table
+        header={{
+          label: t('columns.team'),
+          values: [
+            t('report.people'),
+            t('datasets.activities'),
+            t('columns.hours'),
+          ],
+        }}
+        rows={rows.map(row => ({
+          label: row.teamName,
+          values: [
+            formatNumber(row.personCount),
+            formatNumber(row.activityCount),
+            formatHours(row.minutes),
+          ],
+        }))}
+      />
+    </Section>
+  );
+}
