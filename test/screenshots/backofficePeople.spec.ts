@@ -50,6 +50,11 @@ for (const [variant, applyVariant] of Object.entries(VARIANTS)) {
     await savePages(page, variant);
     await savePage(
       page,
+      `/teams?team=${teams[0].id}`,
+      `team-dialog-${variant}`,
+    );
+    await savePage(
+      page,
       `/teams/${teams[0].id}/codes`,
       `code-sheet-start-${variant}`,
     );
@@ -79,11 +84,8 @@ test('teams and settings: empty, error and loading', async ({
   }
 });
 
-test('team and person dialogs', async ({ page, server, coordinator }) => {
+test('person dialogs', async ({ page, server, coordinator }) => {
   await createPeople(server, coordinator);
-  await page.goto('/teams');
-  await chooseRowAction(page, 'Pump team', 'Edit');
-  await saveDialog(page, 'team-dialog', 'Peter Mutua');
   await page.goto('/teams?tab=people');
   await page.getByRole('button', { name: 'Login code' }).first().click();
   await saveDialog(page, 'code-dialog', 'Expires in');

@@ -68,21 +68,21 @@ export function LinkedDialogs() {
   const { params, setParams } = useUrlParams();
   const teamId = params.get('team');
   const userId = params.get('person');
-  const close = () => setParams({ team: null, person: null });
+  const closeForm = () => setParams({ team: null, person: null });
 
   if (teamId === NEW_ENTITY) {
     return (
       <TeamDialog
         defaultProjectId={params.get('projectId') ?? undefined}
-        onClose={close}
+        onClose={closeForm}
       />
     );
   }
   if (userId === NEW_ENTITY) {
-    return <UserDialog onClose={close} />;
+    return <UserDialog onClose={closeForm} />;
   }
   if (teamId) {
-    return <TeamEditor key={teamId} id={teamId} onClose={close} />;
+    return <TeamEditor key={teamId} id={teamId} onClose={closeForm} />;
   }
-  return userId && <UserEditor key={userId} id={userId} onClose={close} />;
+  return userId && <UserEditor key={userId} id={userId} onClose={closeForm} />;
 }
