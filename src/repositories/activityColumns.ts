@@ -6,9 +6,9 @@ import { RECORD_TABLES } from './pulledRowRepository';
 export const REJECTED_RECORD_IDS = sql<string>`(select recordId from outbox
   where failureCause = 'rejected')`;
 
-/** For a query on `timeEntries`. */
+/** For a query on `timeEntries`. The `exists` runs once, and usually spares the lookup of each id. */
 export const IS_ENTRY_COUNTED = sql<boolean>`timeEntries.voidedAt is null
-  and timeEntries.id not in ${REJECTED_RECORD_IDS}`;
+  and (not exists ${REJECTED_RECORD_IDS} or timeEntries.id not in ${REJECTED_RECORD_IDS})`;
 
 /** Acknowledged records count too, so the status does not fall back between a push and its pull. */
 const HAS_RECORDS = sql.join(

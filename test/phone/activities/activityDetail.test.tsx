@@ -45,7 +45,7 @@ test('shows the plan, the position and the team', async () => {
   ]) {
     expect(screen.getByText(text)).toBeVisible();
   }
-  expect(screen.getByText(/^Since Sunday,? 1 March$/)).toBeVisible();
+  expect(screen.getByText(/^Start date: Sunday,? 1 March$/)).toBeVisible();
   expect(screen.getByTestId('pin-map').props).toMatchObject({
     lat: -1.8467,
     lng: 38.2085,
@@ -148,4 +148,31 @@ test('does not start the timer before the start date', async () => {
   await openActivity(createActivityFixture({ startDate: '2026-03-11' }));
 
   expect(screen.getByLabelText('Start')).toBeDisabled();
+});
+
+test('lists updates and results in the timeline', async () => {
+  const fixture = createActivityFixture();
+  const { server, worker, activity } = fixture;
+  const { id: templateId } = server.addTemplate();
+  const activityId = activity.id;
+  server.addItem(worker, {
+    type: 'update',
+    activityId,
+    body: 'The pump works',
+    attachmentIds: [],
+    declarationAccepted: false,
+  });
+  server.addItem(worker, {
+    type: 'result',
+    activityId,
+    templateId,
+    templateVersion: 1,
+    values: {},
+  });
+  server.changeActivity(activity, { templateId });
+
+  await openActivity(fixture);
+
+  expect(await screen.findByText('The pump works')).toBeVisible();
+  expect(screen.getByText('Pump report')).toBeVisible();
 });

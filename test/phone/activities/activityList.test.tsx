@@ -204,6 +204,33 @@ test('marks work that was sent back', async () => {
   expect(await screen.findByText('Sent back')).toBeVisible();
 });
 
+test('marks an activity that has a draft', async () => {
+  await openActivity(createActivityFixture());
+  await pressText('New update');
+  await fillInput('What happened?', 'The apron is cracked');
+  await pressLabel('Close');
+  await screen.findByText('Continue your draft update');
+
+  await pressLabel('Back');
+
+  expect(await screen.findByText('Draft')).toBeVisible();
+});
+
+test('renders no other card again when an entry is saved', async () => {
+  const fixture = createActivityFixture();
+  fixture.server.addActivity(fixture.team, { title: 'Dig terraces' });
+  await openActivity(fixture);
+  const getCardProps = () =>
+    screen.getByText('Dig terraces', { includeHiddenElements: true }).props;
+  const propsBeforeSave = getCardProps();
+
+  await logDuration({ minutes: '90' });
+
+  await screen.findByText('Synced');
+  await screen.findByText('1.5 h', { includeHiddenElements: true });
+  expect(getCardProps()).toBe(propsBeforeSave);
+});
+
 describe('the banner', () => {
   async function logOffline() {
     const fixture = createActivityFixture({ plannedHours: 10 });
@@ -242,6 +269,19 @@ describe('the banner', () => {
     await pressText('Sign in again to sync');
 
     expect(await screen.findByText('Enter code')).toBeVisible();
+  });
+
+  test('reports a disk that fills during a pull', async () => {
+    const fixture = await logOffline();
+    const { server, services, team, worker } = fixture;
+    server.addActivity(team, { description: 'x'.repeat(100_000) });
+    services.databases.databasesByName
+      .get(worker.id)
+      .database.exec('pragma max_page_count = 1');
+
+    await setOnline(fixture, true);
+
+    expect(await screen.findByText('This phone is full')).toBeVisible();
   });
 
   test('warns when the clock reads 1970', async () => {

@@ -27,9 +27,12 @@ export function ActivityHeading({ activity }: ActivityHeadingProps) {
       <View style={styles.statusRow}>
         <StatusBadge status={activity.status} />
         <Text size="sm" color="textMuted">
-          {t(isPast ? 'activities.detail.since' : 'activities.detail.starts', {
-            date: formatDate(activity.startDate, 'weekday'),
-          })}
+          {t(
+            isPast ? 'activities.detail.startDate' : 'activities.detail.starts',
+            {
+              date: formatDate(activity.startDate, 'weekday'),
+            },
+          )}
         </Text>
       </View>
       {activity.description !== '' && (

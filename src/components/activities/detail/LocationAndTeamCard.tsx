@@ -89,7 +89,7 @@ const useStyles = createStyleHook(
     map: { height: 3 * spacing.xxxl },
     avatars: { flexDirection: 'row', alignItems: 'center' },
     avatar: {
-      marginStart: -spacing.sm,
+      marginStart: -spacing.xs - borderWidths.focus,
       borderRadius: radii.full,
       borderWidth: borderWidths.focus,
       borderColor: colors.surface,

@@ -9,12 +9,13 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import { useTimeForm, type TimeFormTarget } from '../../../hooks/useTimeForm';
 import { useToday } from '../../../hooks/useToday';
 import type { Activity } from '../../../repositories/activityRepository';
+import { createStyleHook } from '../../../theme/createStyleHook';
 import type { TimerSegment } from '../../../usecases/timerSegment';
+import { IconCaption } from '../../forms/IconCaption';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { Screen, ScrollContent } from '../../ui/Screen';
 import { TopBar } from '../../ui/TopBar';
-import { IconText } from '../IconText';
 import { NoteField } from '../NoteField';
 import { DiscardWarning } from './DiscardWarning';
 import { DurationCard } from './DurationCard';
@@ -36,6 +37,7 @@ export function TimeForm({
 }: TimeFormProps) {
   const { t } = useTranslation();
   const { formatDate, formatDuration } = useFormatters();
+  const styles = useStyles();
   const today = useToday();
   const scrollRef = useRef<ScrollView>(null);
   const form = useTimeForm(target, initialValues, onNextSegment);
@@ -74,7 +76,7 @@ export function TimeForm({
         />
       }
     >
-      <ScrollContent ref={scrollRef}>
+      <ScrollContent ref={scrollRef} contentContainerStyle={styles.content}>
         {activity.status === 'completed' && (
           <Notice
             tone="warning"
@@ -95,8 +97,9 @@ export function TimeForm({
           onChange={note => form.changeValues({ note })}
         />
         {totalMinutes && !firstError && !form.isSaving ? (
-          <IconText icon="clock-outline" size="md">
-            {t(
+          <IconCaption
+            icon="clock-outline"
+            text={t(
               values.date === today
                 ? 'activities.logTime.totalToday'
                 : 'activities.logTime.totalOnDate',
@@ -105,10 +108,14 @@ export function TimeForm({
                 date: formatDate(values.date),
               },
             )}
-          </IconText>
+          />
         ) : null}
       </ScrollContent>
       <DiscardWarning hasUnsavedEdits={form.hasUnsavedEdits} />
     </Screen>
   );
 }
+
+const useStyles = createStyleHook(({ spacing }) => ({
+  content: { gap: spacing.lg },
+}));

@@ -15,7 +15,7 @@ interface TimerNoticeProps {
 /** Says which part of the stopped timer the form holds. Only its Discard drops timed minutes. */
 export function TimerNotice({ onDiscarded }: TimerNoticeProps) {
   const { t } = useTranslation();
-  const { formatTimestamp } = useFormatters();
+  const { formatTime, formatTimestamp } = useFormatters();
   const timer = useTimer();
   const [isConfirming, setIsConfirming] = useState(false);
   const { runAction, isPending } = useUserAction(discardTimer, onDiscarded);
@@ -23,7 +23,8 @@ export function TimerNotice({ onDiscarded }: TimerNoticeProps) {
     return null;
   }
   const { nextStartedAt } = getFirstSegment(timer.startedAt, timer.stoppedAt);
-  const period = `${formatTimestamp(timer.startedAt)} – ${formatTimestamp(timer.stoppedAt)}`;
+  const formatEnd = nextStartedAt ? formatTimestamp : formatTime;
+  const period = `${formatTimestamp(timer.startedAt)} – ${formatEnd(timer.stoppedAt)}`;
   return (
     <>
       <Notice
