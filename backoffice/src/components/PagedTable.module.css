@@ -30,6 +30,7 @@
 }
 
 .table tbody td {
+  box-sizing: border-box;
   height: calc(2 * var(--mantine-spacing-xl));
   padding-block: var(--mantine-spacing-xs);
 }

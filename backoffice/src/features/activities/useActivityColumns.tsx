@@ -7,15 +7,15 @@ import { useFormatters } from '../../hooks/useFormatters';
 
 type Activity = Schemas['Activity'];
 
-/** Narrow windows drop these columns, so that the status stays in view. */
-const SECONDARY_COLUMN = {
-  visibleMediaQuery: ({ breakpoints }: MantineTheme) =>
-    `(min-width: ${breakpoints.lg})`,
-};
+/** Narrow windows drop some columns, so that the status stays in view. */
+function createMinWidthQuery(breakpoint: 'md' | 'lg') {
+  return ({ breakpoints }: MantineTheme) =>
+    `(min-width: ${breakpoints[breakpoint]})`;
+}
 
 function renderName(name: string | null) {
   return name ? (
-    <Text truncate maw="15ch" title={name}>
+    <Text truncate maw="16ch" pe="sm" title={name}>
       <bdi>{name}</bdi>
     </Text>
   ) : (
@@ -50,6 +50,7 @@ export function useActivityColumns(
     },
     {
       accessor: 'projectName',
+      visibleMediaQuery: createMinWidthQuery('md'),
       title: t('common.project'),
       render: ({ projectName }) => renderName(projectName),
     },
@@ -67,13 +68,13 @@ export function useActivityColumns(
     },
     {
       accessor: 'templateName',
-      ...SECONDARY_COLUMN,
+      visibleMediaQuery: createMinWidthQuery('lg'),
       title: t('common.template'),
       render: ({ templateName }) => renderName(templateName),
     },
     {
       accessor: 'locationName',
-      ...SECONDARY_COLUMN,
+      visibleMediaQuery: createMinWidthQuery('lg'),
       title: t('activities.fields.location'),
       render: ({ locationName }) => renderName(locationName),
     },
@@ -85,7 +86,7 @@ export function useActivityColumns(
     },
     {
       accessor: 'plannedHours',
-      ...SECONDARY_COLUMN,
+      visibleMediaQuery: createMinWidthQuery('lg'),
       title: t('activities.plannedColumn'),
       render: ({ plannedHours }) => (
         <Text ta="end" pe="lg" c={plannedHours ? undefined : 'dimmed'}>
