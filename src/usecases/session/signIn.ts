@@ -17,6 +17,10 @@ export async function signIn(
     serverUrl,
   };
   const current = app.sessionStore.getState();
+  if (current.status === 'signedIn') {
+    // A running synchronizer could write the previous session back to the keychain.
+    await current.context.synchronizer.stop();
+  }
   await saveSession(app.services.secureStore, session);
   await updatePreferences(app, { serverUrl });
 
@@ -24,7 +28,6 @@ export async function signIn(
     current.status === 'signedIn' &&
     current.context.user.id === session.user.id
   ) {
-    await current.context.synchronizer.stop();
     startSession(app, session, current.context.database);
   } else {
     await closeSession(app);
