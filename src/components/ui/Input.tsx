@@ -72,6 +72,7 @@ const useStyles = createStyleHook(
     controlHeights,
     fonts,
     fontSizes,
+    isRightToLeft,
   }) => ({
     box: {
       flexDirection: 'row',
@@ -99,6 +100,8 @@ const useStyles = createStyleHook(
       color: colors.text,
       fontFamily: fonts.regular,
       fontSize: fontSizes.lg,
+      // Unlike `Text`, an input does not mirror its alignment with the layout.
+      textAlign: isRightToLeft ? 'right' : 'auto',
     },
     multiline: {
       minHeight: 2 * controlHeights.input + spacing.lg,
