@@ -1,6 +1,6 @@
 .sheet {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(min(20rem, 100%), 1fr));
+  grid-template-columns: repeat(auto-fill, minmax(min(23rem, 100%), 1fr));
   gap: var(--mantine-spacing-lg);
 }
 
