@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import type { AttachmentPicker } from '../../hooks/useAttachmentPicker';
 import type { MediaSource } from '../../services/mediaPicker';
@@ -34,7 +34,10 @@ export function SourceButtons({
   isPhotoOnly = false,
 }: SourceButtonsProps) {
   const { t } = useTranslation();
-  const { iconSizes } = useTheme();
+  const { iconSizes, controlHeights, spacing } = useTheme();
+  // With large text the buttons wrap to a second row.
+  const flexBasis =
+    (controlHeights.button + spacing.lg) * useWindowDimensions().fontScale;
   const styles = useStyles();
   const lastPick =
     picker.lastPick?.fieldKey === fieldKey ? picker.lastPick : undefined;
@@ -52,7 +55,7 @@ export function SourceButtons({
                 request: { source, maxCount, isPhotoOnly },
               })
             }
-            style={styles.button}
+            style={[styles.button, { flexBasis }]}
           >
             {lastPick?.isPending && lastPick.request.source === source ? (
               <ActivityIndicator size={iconSizes.lg} />
@@ -81,18 +84,15 @@ export function SourceButtons({
   );
 }
 
-const useStyles = createStyleHook(
-  ({ colors, spacing, radii, controlHeights }) => ({
-    row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-    button: {
-      flexGrow: 1,
-      minWidth: controlHeights.button + spacing.lg,
-      alignItems: 'center',
-      gap: spacing.xs,
-      paddingVertical: spacing.sm,
-      paddingHorizontal: spacing.xs,
-      borderRadius: radii.input,
-      backgroundColor: colors.primaryContainer,
-    },
-  }),
-);
+const useStyles = createStyleHook(({ colors, spacing, radii }) => ({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: {
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingVertical: spacing.sm,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.input,
+    backgroundColor: colors.primaryContainer,
+  },
+}));

@@ -114,7 +114,7 @@ function UpdateForm({ opened }: { opened: OpenedUpdate }) {
       )}
       {form.savedAt && (
         <IconCaption
-          icon="content-save-check-outline"
+          icon="cellphone-check"
           text={t('reporting.draft.savedAt', {
             time: formatTimestamp(form.savedAt),
           })}

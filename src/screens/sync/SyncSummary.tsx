@@ -68,7 +68,7 @@ export function SyncSummary(props: SyncSummaryProps) {
         {state === 'offline' && (
           <Notice
             tone="neutral"
-            icon="content-save-check-outline"
+            icon="cellphone-check"
             message={t('sync.offlineHint')}
           />
         )}

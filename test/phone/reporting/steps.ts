@@ -62,7 +62,12 @@ export function createReportingFixture({
 }
 
 export async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+  const button = await waitFor(() => {
+    const element = screen.queryByLabelText(name) ?? screen.getByText(name);
+    expect(element).toBeEnabled();
+    return element;
+  });
+  fireEvent.press(button);
 }
 
 export async function pressText(text) {
@@ -108,7 +113,7 @@ export function setPickedFiles({ services }, fileOptions) {
 export async function submitForm(buttonName) {
   await pressButton(buttonName);
   await waitFor(() =>
-    expect(screen.queryByRole('button', { name: buttonName })).toBeNull(),
+    expect(screen.queryAllByLabelText(buttonName).length).toBe(0),
   );
 }
 
