@@ -5,11 +5,15 @@ import { useBlocker } from 'react-router';
 import { Dialog, DialogFooter } from './Dialog';
 
 /** Asks before a navigation or a reload discards a page's form. */
-export function UnsavedChangesGuard({ isDirty }: { isDirty: boolean }) {
+export function UnsavedChangesGuard({
+  hasChanges,
+}: {
+  hasChanges: () => boolean;
+}) {
   const { t } = useTranslation();
-  const blocker = useBlocker(isDirty);
+  const blocker = useBlocker(hasChanges);
   useWindowEvent('beforeunload', event => {
-    if (isDirty) {
+    if (hasChanges()) {
       event.preventDefault();
     }
   });

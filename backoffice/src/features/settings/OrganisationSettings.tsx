@@ -145,7 +145,7 @@ function OrganisationForm({ organisation }: { organisation: Organisation }) {
           </Button>
         </Group>
       </Stack>
-      <UnsavedChangesGuard isDirty={form.isDirty()} />
+      <UnsavedChangesGuard hasChanges={() => form.isDirty()} />
     </form>
   );
 }
