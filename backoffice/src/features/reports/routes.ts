@@ -1,3 +1,10 @@
 import type { RouteObject } from 'react-router';
 
-export const reportsRoutes: RouteObject[] = [];
+export const reportsRoutes: RouteObject[] = [
+  {
+    path: '/reports',
+    lazy: async () => ({
+      Component: (await import('./ReportsPage')).ReportsPage,
+    }),
+  },
+];
