@@ -5,6 +5,7 @@ import { api } from '../../api/client';
 import { ProjectSelect, TeamSelect } from '../../components/EntitySelects';
 import { getFilterProps } from '../../components/OptionSelect';
 import { PageHeader } from '../../components/PageHeader';
+import { ExportMenu } from '../reports/ExportMenu';
 import { DailyTimeCard } from './DailyTimeCard';
 import { MapCard } from './MapCard';
 import { MonitorTable } from './MonitorTable';
@@ -46,6 +47,13 @@ export function MonitorPage() {
           projectId={scope.projectId}
           value={scope.teamId ?? null}
           onChange={teamId => setFilters({ teamId })}
+        />
+        <ExportMenu
+          filters={{
+            ...monitor.filters,
+            status: monitor.listQuery.status,
+            screen: 'monitor',
+          }}
         />
       </PageHeader>
       <Stack gap="lg">
