@@ -1,5 +1,10 @@
 import { createHash, randomUUID } from 'node:crypto';
-import { createFieldFixture, signInPhone } from './factories';
+import {
+  createActivity,
+  createFieldFixture,
+  createTemplate,
+  signInPhone,
+} from './factories';
 
 function createItem(type, fields) {
   return {
@@ -95,4 +100,27 @@ export async function createPhoneFixture(server) {
 export async function queryRows(server, statement, parameters = []) {
   return (await server.context.database.$client.query(statement, parameters))
     .rows;
+}
+
+/** `createPhoneFixture`, whose activity has a template with a required number and a photo. */
+export async function createResultFixture(server) {
+  const fixture = await createPhoneFixture(server);
+  const defaults = { label: {}, required: false, options: [] };
+  const template = await createTemplate(server, fixture.project, {
+    fields: [
+      { ...defaults, key: 'count', type: 'number', required: true },
+      { ...defaults, key: 'photo', type: 'photo' },
+    ],
+  });
+  const activity = await createActivity(server, fixture.team, {
+    templateId: template.id,
+  });
+  return { ...fixture, template, activity };
+}
+
+export function setActivityStatus(server, activity, status) {
+  return queryRows(server, 'update activities set status = $2 where id = $1', [
+    activity.id,
+    status,
+  ]);
 }

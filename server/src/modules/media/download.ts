@@ -71,7 +71,12 @@ export async function sendFile(
       .status(206)
       .set('Content-Range', `bytes ${range.start}-${range.end}/${bytes}`);
   }
-  await pipeline(content, response);
+  if (request.method === 'HEAD') {
+    content.destroy();
+    response.end();
+  } else {
+    await pipeline(content, response);
+  }
 }
 
 export async function sendThumbnail(

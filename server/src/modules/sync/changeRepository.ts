@@ -1,6 +1,6 @@
 import { defineStatement, type Connection } from '../../database/statements';
 import type { PullPage } from './pullSchemas';
-import { VISIBLE_ACTIVITIES } from './scopeRepository';
+import { CURRENT_TEAMS, VISIBLE_ACTIVITIES } from './scopeRepository';
 
 /** The paged lists of a pull, in the order in which they are sent. */
 export const STREAMS = [
@@ -35,13 +35,21 @@ function defineRecordStream(table: string, columns: string) {
 }
 
 const SELECT_BY_STREAM = {
+  // Reading team by team keeps the cost independent of the other teams' activities.
   activities: defineStatement(`
     select id, project_id as "projectId", team_id as "teamId", template_id as "templateId", title, description,
       location_name as "locationName", lat, lng, start_date::text as "startDate",
       planned_hours::float8 as "plannedHours", status, send_back_reason as "sendBackReason",
       released_at as "releasedAt", completed_at as "completedAt", updated_at as "updatedAt"
-    from ${VISIBLE_ACTIVITIES} activity
-    where changed_at >= $2 and ($3::uuid is null or id > $3) order by id limit $4
+    from (
+      select activity.* from ${CURRENT_TEAMS} team cross join lateral (
+        select * from activities
+        where team_id = team.id and status <> 'draft' and ($3::uuid is null or id > $3)
+          and updated_at >= case when team.changed_at >= $2 then '-infinity' else $2 end
+        order by id limit $4
+      ) activity
+    ) activity
+    order by id limit $4
   `),
   timeEntries: defineRecordStream(
     'time_entries',

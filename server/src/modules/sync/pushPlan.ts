@@ -45,12 +45,14 @@ function removeHiddenAnswers(item: PushItem, state: PushState): PushItem {
     : item;
 }
 
-function getContent(item: PushItem): StoredItem['content'] {
-  const entries = Object.entries(item).filter(
-    ([field, value]) =>
-      field !== 'id' && field !== 'createdAt' && value !== null,
+/** The phone's clock and the difference between null and absent do not make two items differ. */
+function getComparableFields(content: StoredItem['content']) {
+  return Object.fromEntries(
+    Object.entries(content).filter(
+      ([field, value]) =>
+        field !== 'id' && field !== 'createdAt' && value !== null,
+    ),
   );
-  return { ...Object.fromEntries(entries), type: item.type };
 }
 
 function createFailureStatus(
@@ -88,22 +90,18 @@ function advanceStatus(
 
 function acceptItem(
   batch: Batch,
-  item: AcceptedItem,
-  content: StoredItem['content'],
+  item: PushItem,
+  activityId: string,
 ): ItemStatus {
   const { userId, state, plan } = batch;
-  plan.acceptedItems.push(item);
+  plan.acceptedItems.push({ ...item, activityId });
   plan.refusalsById.delete(item.id);
-  state.storedItemsById[item.id] = {
-    userId,
-    activityId: item.activityId,
-    content,
-  };
+  state.storedItemsById[item.id] = { userId, activityId, content: item };
   if (item.type === 'time_entry') {
     state.minutesByDate[item.date] =
       (state.minutesByDate[item.date] ?? 0) + item.minutes;
   }
-  const activity = state.activitiesById[item.activityId];
+  const activity = state.activitiesById[activityId];
   if (activity && item.type !== 'attachment') {
     advanceStatus(batch, activity, item);
   }
@@ -126,20 +124,22 @@ function decideAttachment(
       },
     );
   }
-  const attachment = { ...item, activityId: record.activityId };
+  const { activityId } = record;
   const violation = checkAttachment(item, record);
   return violation
-    ? refuseItem(batch, attachment, violation)
-    : acceptItem(batch, attachment, getContent(item));
+    ? refuseItem(batch, { ...item, activityId }, violation)
+    : acceptItem(batch, item, activityId);
 }
 
 function decideItem(batch: Batch, item: PushItem): ItemStatus {
   const storableItem = removeHiddenAnswers(item, batch.state);
-  const content = getContent(storableItem);
   const stored = batch.state.storedItemsById[item.id];
   if (stored) {
     return stored.userId === batch.userId &&
-      isDeepStrictEqual(stored.content, content)
+      isDeepStrictEqual(
+        getComparableFields(stored.content),
+        getComparableFields(storableItem),
+      )
       ? { id: item.id, status: 200 }
       : refuseItem(batch, item, {
           code: 'id_conflict',
@@ -152,11 +152,7 @@ function decideItem(batch: Batch, item: PushItem): ItemStatus {
   const violation = checkActivityItem(item, batch.state, batch.today);
   return violation
     ? refuseItem(batch, item, violation)
-    : acceptItem(
-        batch,
-        { ...storableItem, activityId: item.activityId },
-        content,
-      );
+    : acceptItem(batch, storableItem, item.activityId);
 }
 
 function decideMalformedItem(

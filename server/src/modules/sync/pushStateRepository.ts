@@ -18,7 +18,7 @@ export interface PushActivity {
   templateIds: (string | null)[];
 }
 
-/** A stored item, without the fields that do not decide whether a repeated item is the same. */
+/** `content` has the fields of the pushed item. */
 export interface StoredItem {
   userId: string;
   activityId: string;
@@ -103,7 +103,7 @@ const selectState = defineStatement<PushState>(`
   select
     (select coalesce(json_object_agg(id, activity), '{}') from activity) as "activitiesById",
     (select coalesce(json_object_agg(id, json_build_object(
-      'userId', user_id, 'activityId', activity_id, 'content', json_strip_nulls(content))), '{}')
+      'userId', user_id, 'activityId', activity_id, 'content', content)), '{}')
       from stored) as "storedItemsById",
     (select coalesce(json_object_agg(date, minutes), '{}') from day) as "minutesByDate",
     (select coalesce(json_object_agg(template_id || '/' || version, fields), '{}') from template_versions
