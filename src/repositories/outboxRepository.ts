@@ -131,22 +131,6 @@ export async function listReopenedRecordIds(
   return rows.map(({ recordId }) => recordId);
 }
 
-/** Counts the records whose text or files are still to be sent. */
-export async function countUnsentRecords(database: Database): Promise<number> {
-  const selectUnsent = (table: (typeof QUEUE_TABLES)[number]) =>
-    database
-      .selectFrom(table)
-      .select('recordId')
-      .where('failureCause', 'is not', 'rejected');
-  const { recordCount } = await database
-    .selectFrom(
-      selectUnsent('outbox').union(selectUnsent('uploads')).as('unsent'),
-    )
-    .select(({ fn }) => fn.countAll<number>().as('recordCount'))
-    .executeTakeFirstOrThrow();
-  return recordCount;
-}
-
 /** Pushing a stored record again changes nothing, but repeats the metadata of its attachments. */
 export async function enqueueRecordAgain(
   transaction: Database,

@@ -1,11 +1,11 @@
 import { hasErrorCode } from '../api/requestError';
 import { fetchPullPage, type PullQuery } from '../api/syncApi';
-import { countUnsentRecords } from '../repositories/outboxRepository';
 import {
   deleteSyncState,
   getSyncState,
   saveSyncState,
 } from '../repositories/syncStateRepository';
+import { countUnsentRecords } from '../repositories/unsyncedWorkRepository';
 import { applyPage, hasRows } from './applyPage';
 import {
   finishPull,
