@@ -131,3 +131,34 @@ test('a refused camera and a synced phone', async ({ reporting }) => {
   await phone.getByText('Everything is synced').waitFor();
   await saveScreenshot(phone, 'phone/sync-center-synced');
 });
+
+test('a result with an upload in progress, then an expired session', async ({
+  reporting,
+}) => {
+  const phone = await reporting.openActivity();
+  await phone.route('**/media', () => {});
+  await clickButton(phone, 'Fill result');
+  await phone.getByLabel('Households served').fill('42');
+  await takePhotos(phone, 1);
+  await clickButton(phone, 'Submit');
+  await phone.getByText('1 attachment').click();
+  await phone.getByText('Uploading').waitFor();
+  await phone.getByText('Saved on your phone').waitFor({ state: 'hidden' });
+  await saveScreenshot(phone, 'phone/record-detail-result');
+
+  await clickButton(phone, 'Back');
+  await clickButton(phone, 'Back');
+  await phone.getByRole('tab', { name: 'Sync' }).click();
+  await phone.getByRole('progressbar', { name: 'Uploading' }).waitFor();
+  await saveScreenshot(phone, 'phone/sync-center-uploading');
+
+  await phone.route(/\/(sync\/|auth\/refresh)/, route =>
+    route.fulfill({
+      status: 401,
+      json: { code: 'session_expired', message: 'Session expired' },
+    }),
+  );
+  await clickButton(phone, 'Sync now');
+  await phone.getByText('Sync is paused').waitFor();
+  await saveScreenshot(phone, 'phone/sync-center-session-expired');
+});

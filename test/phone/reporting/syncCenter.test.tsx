@@ -116,7 +116,11 @@ describe('the state of Sync center', () => {
     await renderSignedInApp(fixture);
     await act(async () => fixture.services.network.setState({ isWifi: false }));
     fireEvent.press(await screen.findByRole('tab', { name: /Settings/ }));
-    await pressText('Videos on Wi-Fi only');
+    fireEvent(
+      await screen.findByLabelText('Videos on Wi-Fi only'),
+      'valueChange',
+      true,
+    );
     fireEvent.press(screen.getByRole('tab', { name: /Activities/ }));
     await pressText('Repair hand pump');
     await pressButton('New update');
