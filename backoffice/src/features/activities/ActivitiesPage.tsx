@@ -10,6 +10,7 @@ import { PageHeader } from '../../components/PageHeader';
 import { useUrlParams } from '../../hooks/useUrlFilters';
 import { NextStepBanner } from '../onboarding/NextStepBanner';
 import { Onboarding } from '../onboarding/Onboarding';
+import { ExportMenu } from '../reports/ExportMenu';
 import { ActivityFilters } from './ActivityFilters';
 import { ActivityRowMenu } from './ActivityRowMenu';
 import { BulkActionBar } from './bulk/BulkActionBar';
@@ -61,6 +62,7 @@ export function ActivitiesPage() {
         title={t('activities.title')}
         description={t('activities.description')}
       >
+        <ExportMenu filters={filters} />
         {createButton}
       </PageHeader>
       {rows.length > 0 && <NextStepBanner />}
