@@ -106,7 +106,7 @@ const useStyles = createStyleHook(
       flexDirection: 'row',
       flexWrap: 'wrap',
       justifyContent: 'center',
-      columnGap: spacing.xs,
+      columnGap: spacing.sm,
     },
   }),
 );
