@@ -6,13 +6,14 @@ import { Table } from './Table';
 import { accents, RULE, spacing } from './theme';
 import { listTimeBuckets } from './timeBuckets';
 
-const CHART_HEIGHT = 72;
+const CHART_HEIGHT = 60;
 const MAX_BAR_WIDTH = 36;
-const DATE_FORMATS = {
-  day: { day: 'numeric', month: 'short' },
-  week: { day: 'numeric', month: 'short' },
-  month: { month: 'short', year: 'numeric' },
-  year: { year: 'numeric' },
+const LABEL_LINE_HEIGHT = 1.2;
+const LABEL_LINES = {
+  day: [{ day: 'numeric' }, { month: 'short' }],
+  week: [{ day: 'numeric' }, { month: 'short' }],
+  month: [{ month: 'short' }, { year: 'numeric' }],
+  year: [{ year: 'numeric' }],
 } as const;
 
 function HoursChart({ unit, buckets }: ReturnType<typeof listTimeBuckets>) {
@@ -39,14 +40,18 @@ function HoursChart({ unit, buckets }: ReturnType<typeof listTimeBuckets>) {
       </Row>
       <Row style={{ gap: spacing.xs, marginTop: spacing.xs }}>
         {buckets.map(({ startDate }) => (
-          <Label
-            key={startDate}
-            variant="caption"
-            align="center"
-            style={{ flex: 1 }}
-          >
-            {formatDate(startDate, DATE_FORMATS[unit])}
-          </Label>
+          <View key={startDate} style={{ flex: 1 }}>
+            {LABEL_LINES[unit].map((format, index) => (
+              <Label
+                key={index}
+                variant="caption"
+                align="center"
+                style={{ lineHeight: LABEL_LINE_HEIGHT }}
+              >
+                {formatDate(startDate, format)}
+              </Label>
+            ))}
+          </View>
         ))}
       </Row>
     </View>

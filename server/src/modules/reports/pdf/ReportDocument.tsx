@@ -57,7 +57,7 @@ function PageFooter({ projectName }: { projectName: string }) {
 }
 
 export function ReportDocument({ report }: { report: ProjectReport }) {
-  const { t } = useReportTools();
+  const { t, isRightToLeft } = useReportTools();
   return (
     <Document
       title={`${t('report.title')}: ${report.project.name}`}
@@ -70,7 +70,9 @@ export function ReportDocument({ report }: { report: ProjectReport }) {
         style={{
           padding: PAGE_MARGIN,
           paddingBottom: PAGE_MARGIN + spacing.sm,
-          fontFamily: FONT_FAMILIES,
+          fontFamily: isRightToLeft
+            ? FONT_FAMILIES.toReversed()
+            : FONT_FAMILIES,
           color: palette.text,
         }}
       >

@@ -1,10 +1,31 @@
+import { createRequire } from 'node:module';
 import { Font } from '@react-pdf/renderer';
 import { resolveServerPath } from '../../../paths';
 
-/** The phone app's fonts. Each character takes the first family that has it. */
-export const FONT_FAMILIES = ['Inter', 'NotoSansArabic'];
+const { resolve: resolveModule } = createRequire(import.meta.url);
+const ARABIC_PACKAGE = '@expo-google-fonts/ibm-plex-sans-arabic';
 
-const FONT_WEIGHTS = { Regular: 400, SemiBold: 600 };
+/**
+ * Each character takes the first family that has it. The apps' Noto Sans Arabic draws a letter's dots
+ * as separate marks, which react-pdf misplaces; IBM Plex has them in the letter's glyph.
+ */
+const FONT_FILES = {
+  Inter: {
+    regular: resolveServerPath('../src/assets/fonts/Inter-Regular.ttf'),
+    semiBold: resolveServerPath('../src/assets/fonts/Inter-SemiBold.ttf'),
+  },
+  Arabic: {
+    regular: resolveModule(
+      `${ARABIC_PACKAGE}/400Regular/IBMPlexSansArabic_400Regular.ttf`,
+    ),
+    semiBold: resolveModule(
+      `${ARABIC_PACKAGE}/600SemiBold/IBMPlexSansArabic_600SemiBold.ttf`,
+    ),
+  },
+};
+
+export const FONT_FAMILIES = Object.keys(FONT_FILES);
+
 const MAX_UNBROKEN_WORD_LENGTH = 28;
 const MISSING_GLYPH = '□';
 
@@ -17,15 +38,13 @@ export async function loadFonts(): Promise<(text: string) => string> {
   // The default hyphenates every language by the rules of English.
   Font.registerHyphenationCallback(splitLongWord);
   const fonts = await Promise.all(
-    FONT_FAMILIES.map(async fontFamily => {
+    Object.entries(FONT_FILES).map(async ([fontFamily, files]) => {
       Font.register({
         family: fontFamily,
-        fonts: Object.entries(FONT_WEIGHTS).map(([name, fontWeight]) => ({
-          src: resolveServerPath(
-            `../src/assets/fonts/${fontFamily}-${name}.ttf`,
-          ),
-          fontWeight,
-        })),
+        fonts: [
+          { src: files.regular, fontWeight: 400 },
+          { src: files.semiBold, fontWeight: 600 },
+        ],
       });
       await Font.load({ fontFamily });
       return Font.getFont({ fontFamily }).data;

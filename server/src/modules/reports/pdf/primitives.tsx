@@ -123,7 +123,7 @@ export function Section({
       <View
         wrap={false}
         minPresenceAhead={minHeightAfter}
-        style={{ marginTop: spacing.xl }}
+        style={{ marginTop: spacing.lg }}
       >
         <Row
           style={{

@@ -11,11 +11,11 @@ export const RULE = `0.75 solid ${palette.border}`;
 export const BAR_HEIGHT = 6;
 
 export const TEXT_STYLES = {
-  title: { fontSize: 24, lineHeight: 1.35, fontWeight: 600 },
+  title: { fontSize: 24, lineHeight: 1.5, fontWeight: 600 },
   figure: { fontSize: 20, lineHeight: 1.4, fontWeight: 600 },
   heading: { fontSize: 14, lineHeight: 1.5, fontWeight: 600 },
   subheading: { fontSize: 11, lineHeight: 1.5, fontWeight: 600 },
-  strong: { fontSize: 9.5, lineHeight: 1.55, fontWeight: 600 },
-  body: { fontSize: 9.5, lineHeight: 1.55 },
-  caption: { fontSize: 8, lineHeight: 1.55, color: palette.textMuted },
+  strong: { fontSize: 9.5, lineHeight: 1.6, fontWeight: 600 },
+  body: { fontSize: 9.5, lineHeight: 1.6 },
+  caption: { fontSize: 8, lineHeight: 1.6, color: palette.textMuted },
 };
