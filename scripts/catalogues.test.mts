@@ -1,6 +1,11 @@
 import { LOCALES } from '@waypost/domain';
 import { describe, expect, it } from 'vitest';
 
+const catalogueLoaders = import.meta.glob([
+  '../src/i18n/locales/*/index.ts',
+  '../backoffice/src/i18n/locales/*/index.ts',
+]);
+
 const PLURAL_SUFFIX = /_(zero|one|two|few|many|other)$/;
 
 function listEntries(node, prefix = '') {
@@ -12,9 +17,8 @@ function listEntries(node, prefix = '') {
 }
 
 async function loadTexts(directory, locale) {
-  const { default: catalogue } = await import(
-    `../${directory}/i18n/locales/${locale}/index.ts`
-  );
+  const { default: catalogue } =
+    await catalogueLoaders[`../${directory}/i18n/locales/${locale}/index.ts`]();
   return new Map(listEntries(catalogue));
 }
 
