@@ -11,6 +11,7 @@ export * from './progress';
 export * from './resultValidation';
 export * from './search';
 export * from './signIn';
+export * from './spreadsheetImport';
 export * from './template';
 export * from './templateValidation';
 export * from './timeEntry';
