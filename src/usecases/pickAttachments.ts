@@ -20,7 +20,7 @@ export interface PickRequest {
 
 export interface PickProblem {
   code:
-    | 'too_many'
+    | 'limit_reached'
     | 'low_storage'
     | 'storage_full'
     | 'camera_denied'
@@ -40,7 +40,7 @@ async function checkSource(
   { source, maxCount, isLowStorageAccepted }: PickRequest,
 ): Promise<PickProblem | null> {
   if (maxCount < 1) {
-    return { code: 'too_many' };
+    return { code: 'limit_reached' };
   }
   if (source !== 'photo' && source !== 'video') {
     return null;
@@ -110,7 +110,7 @@ export async function pickAttachments(
       isPhotoOnly,
     })) {
       if (files.length === maxCount) {
-        problems.push({ code: 'too_many' });
+        problems.push({ code: 'limit_reached' });
         break;
       }
       const outcome = await importOrDescribe(context, pickedFile);
