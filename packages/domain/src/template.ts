@@ -52,3 +52,8 @@ export function listVisibleFields(
   }
   return visibleFields;
 }
+
+/** A number field that names no aggregation is summed. */
+export function getAggregationType(field: TemplateField): AggregationType {
+  return field.aggregationType ?? 'sum';
+}

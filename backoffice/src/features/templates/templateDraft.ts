@@ -1,5 +1,6 @@
 import { randomId } from '@mantine/hooks';
 import {
+  getAggregationType,
   LOCALES,
   type AggregationType,
   type FieldType,
@@ -126,7 +127,7 @@ function loadFieldDraft(
     })),
     minimum: formatLimit(field.minimum),
     maximum: formatLimit(field.maximum),
-    aggregationType: field.aggregationType ?? 'sum',
+    aggregationType: getAggregationType(field),
     conditionFieldId: field.visibilityCondition?.fieldKey ?? null,
     conditionOptionIds: field.visibilityCondition?.options ?? [],
   };

@@ -1,3 +1,4 @@
+import { getAggregationType } from '@waypost/domain';
 import type { AppContext } from '../../context';
 import type { Executor } from '../../database/connection';
 import type { Actor } from '../auth/sessionService';
@@ -22,7 +23,8 @@ function countAnswers(totals: AnswerTotal[]) {
 }
 
 function totalNumberField(field: MergedField, totals: AnswerTotal[]) {
-  const { key, label, aggregationType = 'sum' } = field;
+  const { key, label } = field;
+  const aggregationType = getAggregationType(field);
   const answerCount = countAnswers(totals);
   const sum = Number(
     sumBy(totals, total => total.sum ?? 0).toPrecision(SIGNIFICANT_DIGIT_COUNT),
