@@ -2,6 +2,7 @@ import { and, eq, isNull, ne } from 'drizzle-orm';
 import type { Executor } from '../../database/connection';
 import { getOnlyRow, matchOptional } from '../../database/queries';
 import { organisations, sessions, users } from '../../database/schema';
+import { defineStatement, type Connection } from '../../database/statements';
 
 export type SessionKind = typeof sessions.$inferSelect.kind;
 
@@ -12,35 +13,41 @@ export async function insertSession(
   await executor.insert(sessions).values(session);
 }
 
+type SessionRow = Pick<
+  typeof sessions.$inferSelect,
+  | 'id'
+  | 'orgId'
+  | 'userId'
+  | 'kind'
+  | 'accessExpiresAt'
+  | 'refreshExpiresAt'
+  | 'revokedAt'
+> & {
+  role: typeof users.$inferSelect.role;
+  isUserActive: boolean;
+};
+
+function defineSessionLookup(column: string) {
+  return defineStatement<SessionRow>(`
+    select s.id, s.org_id as "orgId", s.user_id as "userId", s.kind, s.access_expires_at as "accessExpiresAt",
+      s.refresh_expires_at as "refreshExpiresAt", s.revoked_at as "revokedAt", u.role, u.active as "isUserActive"
+    from sessions s join users u on u.id = s.user_id where s.${column} = $1
+  `);
+}
+
+const SELECT_SESSION_BY_COLUMN = {
+  accessTokenHash: defineSessionLookup('access_token_hash'),
+  refreshTokenHash: defineSessionLookup('refresh_token_hash'),
+};
+
 export async function findSession(
-  executor: Executor,
-  column: 'accessTokenHash' | 'refreshTokenHash',
+  connection: Connection,
+  column: keyof typeof SELECT_SESSION_BY_COLUMN,
   tokenHash: string,
 ) {
-  const {
-    id,
-    orgId,
-    userId,
-    kind,
-    accessExpiresAt,
-    refreshExpiresAt,
-    revokedAt,
-  } = sessions;
-  const [session] = await executor
-    .select({
-      id,
-      orgId,
-      userId,
-      kind,
-      accessExpiresAt,
-      refreshExpiresAt,
-      revokedAt,
-      role: users.role,
-      isUserActive: users.active,
-    })
-    .from(sessions)
-    .innerJoin(users, eq(users.id, sessions.userId))
-    .where(eq(sessions[column], tokenHash));
+  const [session] = await SELECT_SESSION_BY_COLUMN[column](connection, [
+    tokenHash,
+  ]);
   return session;
 }
 

@@ -47,7 +47,11 @@ export async function authenticateSession(
   token: string | undefined,
 ): Promise<Actor> {
   const session = token
-    ? await findSession(context.database, 'accessTokenHash', hashToken(token))
+    ? await findSession(
+        context.database.$client,
+        'accessTokenHash',
+        hashToken(token),
+      )
     : undefined;
   if (session?.kind !== kind) {
     throw new ApiError('unauthenticated', 'Sign-in is required');
@@ -107,7 +111,7 @@ export async function refreshPhoneSession(
 ) {
   const now = context.getNow();
   const session = await findSession(
-    context.database,
+    context.database.$client,
     'refreshTokenHash',
     hashToken(refreshToken),
   );
