@@ -18,7 +18,8 @@ export function ChoiceChart({ size, slices }: ChoiceChartProps) {
       data={slices}
       startAngle={90}
       endAngle={-270}
-      strokeColor="var(--color-surface)"
+      strokeColor="var(--color-background)"
+      strokeWidth={slices.length > 1 ? undefined : 0}
       withTooltip={false}
       pieProps={{ rootTabIndex: -1, isAnimationActive: false }}
       pieChartProps={{ accessibilityLayer: false }}

@@ -40,17 +40,20 @@ export function ChoiceCounts({
     color: SERIES_COLORS[index % SERIES_COLORS.length] ?? '',
   }));
   return (
-    <Paper withBorder p="md" radius="md">
-      <Title order={3} mb="sm">
+    <Paper p="md" h="100%" radius="md" bg="var(--color-background)">
+      <Title order={3} mb="sm" fz="var(--font-size-compact)" fw={500}>
         <bdi>{localizeText(field.label)}</bdi>
       </Title>
       <Group gap="xl" wrap="nowrap">
         <Box flex="none">
           <Suspense fallback={<Skeleton circle height={CHART_SIZE} />}>
-            <ChoiceChart size={CHART_SIZE} slices={slices} />
+            <ChoiceChart
+              size={CHART_SIZE}
+              slices={slices.filter(({ value }) => value > 0)}
+            />
           </Suspense>
         </Box>
-        <Stack component="ul" gap="xs" flex={1} miw={0} m={0} p={0}>
+        <Stack component="ul" gap="xs" flex={1} miw={0} maw="52ch" m={0} p={0}>
           {slices.map(({ name, value, color }, index) => (
             <Group key={index} component="li" gap="sm" wrap="nowrap">
               <ColorSwatch color={color} size={spacing.md} withShadow={false} />

@@ -1,4 +1,4 @@
-import { Paper, SimpleGrid, Stack, Text } from '@mantine/core';
+import { Grid, Paper, Text } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../../api/client';
 import { SectionCard } from '../../../components/SectionCard';
@@ -15,6 +15,7 @@ function NumberTotal({ field }: { field: Totals['numberFields'][number] }) {
   return (
     <Paper
       p="md"
+      h="100%"
       radius="md"
       bg="var(--color-background)"
       role="group"
@@ -52,25 +53,22 @@ export function TemplateTotalsCard({ totals }: { totals: Totals }) {
         </Text>
       }
     >
-      <Stack gap="md">
-        {numberFields.length > 0 && (
-          <SimpleGrid cols={{ base: 2, md: 4 }} spacing="md">
-            {numberFields.map(field => (
-              <NumberTotal key={field.key} field={field} />
-            ))}
-          </SimpleGrid>
-        )}
-        {choiceFields.length > 0 && (
-          <SimpleGrid cols={{ base: 1, md: 2 }} spacing="md">
-            {choiceFields.map(field => (
-              <ChoiceCounts key={field.key} field={field} />
-            ))}
-          </SimpleGrid>
-        )}
-        {numberFields.length + choiceFields.length === 0 && (
-          <Text c="dimmed">{t('reports.results.nothingToTotal')}</Text>
-        )}
-      </Stack>
+      {numberFields.length + choiceFields.length === 0 ? (
+        <Text c="dimmed">{t('reports.results.nothingToTotal')}</Text>
+      ) : (
+        <Grid gap="md" grow>
+          {numberFields.map(field => (
+            <Grid.Col key={field.key} span={{ base: 6, md: 3 }}>
+              <NumberTotal field={field} />
+            </Grid.Col>
+          ))}
+          {choiceFields.map(field => (
+            <Grid.Col key={field.key} span={{ base: 12, md: 6 }}>
+              <ChoiceCounts field={field} />
+            </Grid.Col>
+          ))}
+        </Grid>
+      )}
     </SectionCard>
   );
 }

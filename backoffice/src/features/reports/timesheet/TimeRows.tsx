@@ -38,20 +38,14 @@ function TimeCells({ time }: { time: Omit<Time, 'projects'> }) {
 interface TimeRowsProps {
   name: string;
   time: Time;
-  isInitiallyExpanded?: boolean;
   /** Shown under the name. */
   children?: ReactNode;
 }
 
 /** A row of days, which expands to a row per project. */
-export function TimeRows({
-  name,
-  time,
-  isInitiallyExpanded,
-  children,
-}: TimeRowsProps) {
+export function TimeRows({ name, time, children }: TimeRowsProps) {
   const { t } = useTranslation();
-  const [isExpanded, { toggle }] = useDisclosure(isInitiallyExpanded);
+  const [isExpanded, { toggle }] = useDisclosure();
   return (
     <>
       <tr>

@@ -98,11 +98,7 @@ export function TimesheetTable({ timesheet, isStale }: TimesheetTableProps) {
           ))}
         </tbody>
         <tfoot>
-          <TimeRows
-            name={t('reports.timesheet.everyone')}
-            time={totals}
-            isInitiallyExpanded
-          />
+          <TimeRows name={t('reports.timesheet.everyone')} time={totals} />
         </tfoot>
       </table>
     </div>

@@ -16,7 +16,7 @@
 }
 
 .table :where(th, td) {
-  min-width: 3.5ch;
+  min-width: calc(var(--mantine-spacing-xxl) + var(--mantine-spacing-sm));
   padding: var(--mantine-spacing-xs);
   border-block-end: var(--border);
   text-align: center;
@@ -85,6 +85,18 @@
 .table .projectRow > * {
   color: var(--color-textMuted);
   font-weight: 400;
+}
+
+.table tr:not(.projectRow) > * {
+  height: calc(2 * var(--mantine-spacing-xl));
+}
+
+/* Expanded to many projects, the totals would cover the people. */
+.table tfoot:not(:has(> :nth-child(7))) {
+  position: sticky;
+  inset-block-end: 0;
+  z-index: 2;
+  background: var(--color-surface);
 }
 
 .table tfoot tr:first-child > * {
