@@ -8,6 +8,8 @@ import { listTimeBuckets } from './timeBuckets';
 
 const CHART_HEIGHT = 60;
 const MAX_BAR_WIDTH = 36;
+/** Longer numbers would overlap above the bars. */
+const MIN_ROUNDED_HOURS = 1000;
 const LABEL_LINE_HEIGHT = 1.2;
 const LABEL_LINES = {
   day: [{ day: 'numeric' }, { month: 'short' }],
@@ -17,8 +19,9 @@ const LABEL_LINES = {
 } as const;
 
 function HoursChart({ unit, buckets }: ReturnType<typeof listTimeBuckets>) {
-  const { formatDate, formatHours } = useReportTools();
+  const { formatDate, formatNumber } = useReportTools();
   const maxMinutes = Math.max(...buckets.map(({ minutes }) => minutes));
+  const fractionDigitCount = maxMinutes / 60 < MIN_ROUNDED_HOURS ? 1 : 0;
   return (
     <View style={{ marginBottom: spacing.md }}>
       <Row
@@ -26,7 +29,9 @@ function HoursChart({ unit, buckets }: ReturnType<typeof listTimeBuckets>) {
       >
         {buckets.map(({ startDate, minutes }) => (
           <View key={startDate} style={{ flex: 1, alignItems: 'center' }}>
-            <Label variant="caption">{formatHours(minutes)}</Label>
+            <Label variant="caption">
+              {formatNumber(minutes / 60, fractionDigitCount)}
+            </Label>
             <View
               style={{
                 width: '80%',
