@@ -8,6 +8,7 @@ import { Icon } from '../../components/Icon';
 import { PagedTable } from '../../components/PagedTable';
 import { PageHeader } from '../../components/PageHeader';
 import { useUrlParams } from '../../hooks/useUrlFilters';
+import { ImportButton } from '../imports/ImportButton';
 import { NextStepBanner } from '../onboarding/NextStepBanner';
 import { Onboarding } from '../onboarding/Onboarding';
 import { ExportMenu } from '../reports/ExportMenu';
@@ -63,6 +64,7 @@ export function ActivitiesPage() {
         description={t('activities.description')}
       >
         <ExportMenu filters={filters} />
+        <ImportButton kind="activities" projectId={filters.projectId} />
         {createButton}
       </PageHeader>
       {rows.length > 0 && <NextStepBanner />}

@@ -5,6 +5,7 @@ import { Icon } from '../../components/Icon';
 import { PageHeader } from '../../components/PageHeader';
 import { UrlTabs, useUrlTab } from '../../components/UrlTabs';
 import { useUrlParams } from '../../hooks/useUrlFilters';
+import { ImportButton } from '../imports/ImportButton';
 import { LinkedDialogs, NEW_ENTITY } from './LinkedDialogs';
 import { TeamList } from './TeamList';
 import { UserList } from './UserList';
@@ -24,6 +25,7 @@ export function TeamsPage() {
         title={t('shell.sections.teams')}
         description={t('teams.description')}
       >
+        <ImportButton kind="users" />
         <Button
           leftSection={<Icon path={mdiPlus} />}
           onClick={() => openForm(NEW_ENTITY)}
