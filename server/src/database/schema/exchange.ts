@@ -1,11 +1,14 @@
+import type { ErrorCode } from '@waypost/domain';
 import {
   index,
+  integer,
   pgEnum,
   pgTable,
   text,
   unique,
   uuid,
 } from 'drizzle-orm/pg-core';
+import { users } from './accounts';
 import {
   defineId,
   defineTimestamp,
@@ -37,10 +40,20 @@ export const exchangeLogs = pgTable(
     /** Null when the call carried no known key. */
     orgId: uuid().references(() => organisations.id),
     apiKeyId: uuid(),
+    /** The coordinator, when the call came from the back-office. */
+    userId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    format: text({ enum: ['json', 'iati'] })
+      .notNull()
+      .default('json'),
     direction: exchangeDirection().notNull(),
     entity: text().notNull(),
+    /** Set when the call carried exactly one project. */
     entityId: uuid(),
-    status: text().notNull(),
+    status: text().$type<'ok' | ErrorCode>().notNull(),
+    /** The error's message, as the caller received it. */
+    message: text(),
+    projectCount: integer().notNull().default(0),
+    activityCount: integer().notNull().default(0),
     at: defineTimestamp().notNull().defaultNow(),
   },
   table => [
@@ -50,5 +63,6 @@ export const exchangeLogs = pgTable(
       apiKeys,
     ),
     index('exchange_logs_org_index').on(table.orgId, table.at),
+    index('exchange_logs_api_key_index').on(table.apiKeyId, table.at),
   ],
 );
