@@ -5,7 +5,7 @@ import { ApiError, createUnavailableError } from '../errors';
 
 const RETRY_AFTER_SECONDS = 5;
 
-function toApiError(error: unknown): ApiError {
+export function toApiError(error: unknown): ApiError {
   if (error instanceof ApiError) {
     return error;
   }
