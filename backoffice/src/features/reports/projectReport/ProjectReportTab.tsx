@@ -64,7 +64,9 @@ export function ProjectReportTab() {
               label={t('reports.project.summary')}
               description={t('reports.project.summaryHint')}
               inputWrapperOrder={['label', 'input', 'description']}
-              dir="auto"
+              styles={{
+                input: { unicodeBidi: 'plaintext', textAlign: 'start' },
+              }}
               autosize
               minRows={7}
               maxRows={14}

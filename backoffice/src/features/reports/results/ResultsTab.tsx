@@ -1,5 +1,5 @@
 import { Box, Group, Paper, Stack } from '@mantine/core';
-import { mdiChartDonut } from '@mdi/js';
+import { mdiChartBoxOutline } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../../api/client';
 import { EmptyState } from '../../../components/EmptyState';
@@ -29,7 +29,7 @@ export function ResultsTab() {
     <NoMatches onClearFilters={paging.clearFilters} />
   ) : (
     <EmptyState
-      icon={mdiChartDonut}
+      icon={mdiChartBoxOutline}
       title={t('reports.results.empty')}
       description={t('reports.results.emptyHint')}
     />

@@ -11,6 +11,8 @@ import {
 } from './theme';
 
 const RIGHT_TO_LEFT_START = /^\P{Letter}*(?=\p{Letter})\p{Script=Arabic}/u;
+/** About one line. Aligned to its own side, it would stand apart from its heading. */
+const MAX_SHORT_PARAGRAPH_LENGTH = 110;
 
 export type Style = Exclude<ViewProps['style'], unknown[] | undefined>;
 
@@ -58,7 +60,11 @@ export function Paragraphs({ text }: { text: string }) {
     .split(/[\r\n]+/)
     .filter(line => line.trim())
     .map((line, index) => (
-      <Label key={index} align="auto" style={{ marginBottom: spacing.xs }}>
+      <Label
+        key={index}
+        align={line.length > MAX_SHORT_PARAGRAPH_LENGTH ? 'auto' : 'start'}
+        style={{ marginBottom: spacing.xs }}
+      >
         {line}
       </Label>
     ));
