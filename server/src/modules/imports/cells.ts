@@ -9,6 +9,7 @@ const UNGROUPED_LOCALE = 'fr';
 /** One that groups with commas, and one that groups with points. */
 const GROUPING_LOCALES = ['en', 'es'];
 const SMALLEST_GROUPED_NUMBER = 1000;
+const SCIENTIFIC_NOTATION = /^-?\d([.,]\d+)?e[+-]?\d+$/i;
 
 function validateValue<Value>(
   schema: z.ZodType<Value>,
@@ -58,6 +59,13 @@ export function createNumberParser(
   return cell => {
     if (typeof cell !== 'string') {
       return validateValue(schema, cell, 'invalid_number');
+    }
+    if (SCIENTIFIC_NOTATION.test(cell)) {
+      return validateValue(
+        schema,
+        Number(cell.replace(',', '.')),
+        'invalid_number',
+      );
     }
     const value = parseNumber(cell, UNGROUPED_LOCALE);
     const isAmbiguous =

@@ -38,6 +38,7 @@ export const PROBLEM_MESSAGES = {
   unknown_team: 'is not a team of the project',
   unknown_template: 'is not an active template',
   ambiguous_name: 'matches several entities; rename one of them',
+  not_a_name: 'is a total or a separator rather than a name; remove the row',
   invalid_email: 'must be an e-mail address',
   email_in_use: 'is already in use',
   duplicate_email: 'is also on an earlier row with another name',

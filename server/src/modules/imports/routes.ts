@@ -77,13 +77,11 @@ function defineImportRoute<Schema extends z.ZodObject>(
       );
       const [firstError] = report.errors;
       if (firstError) {
-        response
-          .status(ERROR_STATUSES.invalid_file)
-          .json({
-            code: 'invalid_file',
-            message: firstError.message,
-            ...report,
-          });
+        response.status(ERROR_STATUSES.invalid_file).json({
+          code: 'invalid_file',
+          message: firstError.message,
+          ...report,
+        });
       } else {
         response.json(report);
       }

@@ -80,20 +80,16 @@ const previewRowSchema = z.object({
 
 export const importReportSchema = z
   .object({
-    createdCount: z
-      .int()
-      .meta({
-        description: 'In a dry run, the count that an import would create.',
-      }),
+    createdCount: z.int().meta({
+      description: 'In a dry run, the count that an import would create.',
+    }),
     skippedCount: z.int(),
     errorCount: z.int(),
     errors: z.array(importErrorSchema).meta({ description: 'The first 200.' }),
     layout: layoutSchema.optional(),
-    previewRows: z
-      .array(previewRowSchema)
-      .meta({
-        description: 'The first 50 new rows, and the first 50 skipped rows.',
-      }),
+    previewRows: z.array(previewRowSchema).meta({
+      description: 'The first 50 new rows, and the first 50 skipped rows.',
+    }),
   })
   .meta({ id: 'ImportReport' });
 

@@ -12,13 +12,25 @@ import {
 } from './cells';
 import type { ImportPlan } from './plan';
 import { Problem } from './problems';
+import { formatCell, type Cell } from './reading/grid';
 import { findUserIdentities, insertUsers } from './repository';
 import type { RowReader } from './rowReader';
 import { createLocaleLookup, createRoleLookup } from './vocabulary';
 
 const DEFAULT_ROLE = newUserSchema.shape.role.parse(undefined);
-const parseName = createLineParser(userSchema.shape.displayName);
+const parseNameText = createLineParser(userSchema.shape.displayName);
 const parseEmail = createTextParser(userSchema.shape.email, 'invalid_email');
+
+const TOTAL_LABEL =
+  /^((grand |sub-?)?totals?|total g[eé]n[eé]ral|المجموع|الإجمالي) ?:?$/i;
+
+/** Only the name is required, so a footer row would otherwise become a user. */
+function parseName(cell: Cell) {
+  const text = formatCell(cell);
+  return /\p{L}/u.test(text) && !TOTAL_LABEL.test(text)
+    ? parseNameText(cell)
+    : new Problem('not_a_name');
+}
 
 function readUsers(readers: RowReader[]) {
   const parseRole = createTermParser(createRoleLookup(), 'unknown_role');

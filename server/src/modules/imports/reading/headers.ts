@@ -1,4 +1,4 @@
-import type { ImportField } from '@waypost/domain';
+import { isRequiredImportField, type ImportField } from '@waypost/domain';
 import {
   countFilledCells,
   formatCell,
@@ -7,20 +7,24 @@ import {
 } from './grid';
 
 export const MAX_HEADER_SEARCH_ROW_COUNT = 30;
+const TIE_BREAK_SCORE = 0.5;
 
 export type FindField = (header: string) => ImportField | undefined;
 
-/** Recognised headers outrank width. One recognised word among other cells may be data, and does not. */
+/** Recognised headers outrank width. One recognised word among other cells may be data, and only breaks a tie. */
 function rateHeaderRow(row: GridRow, findField: FindField) {
   const fields = row.cells
     .slice(0, MAX_COLUMN_COUNT)
     .map(cell => findField(formatCell(cell)));
   const fieldCount = new Set(fields.filter(Boolean)).size;
   const filledCount = Math.min(countFilledCells(row), MAX_COLUMN_COUNT);
+  const hasRequiredField = fields.some(
+    field => field && isRequiredImportField(field),
+  );
   const isRecognised = fieldCount > 1;
   const score = isRecognised
     ? fieldCount * MAX_COLUMN_COUNT
-    : filledCount + (filledCount === 1 ? fieldCount / 2 : 0);
+    : filledCount + (hasRequiredField ? TIE_BREAK_SCORE : 0);
   return { row, isRecognised, score };
 }
 
