@@ -41,6 +41,12 @@ const environmentSchema = z
     PUBLIC_URL: httpUrlSchema.optional(),
     TRUST_PROXY: trustProxySchema.default(0),
     SIGN_IN_FAILURE_LIMIT: z.coerce.number().int().min(1).default(100),
+    REQUESTS_PER_MINUTE: z.coerce
+      .number()
+      .int()
+      .min(1)
+      .max(1e9)
+      .default(12_000),
     MEDIA_DIRECTORY: z.string().default('media'),
     S3_BUCKET: z.string().optional(),
     S3_ENDPOINT: httpUrlSchema.optional(),
@@ -124,6 +130,7 @@ export function parseConfig(environment: NodeJS.ProcessEnv) {
     ).origin,
     trustProxy: variables.TRUST_PROXY,
     signInFailureLimit: variables.SIGN_IN_FAILURE_LIMIT,
+    requestsPerMinute: variables.REQUESTS_PER_MINUTE,
     mediaDirectory: variables.MEDIA_DIRECTORY,
     s3: getS3Config(variables),
     metricsHost: variables.METRICS_HOST,

@@ -7,6 +7,10 @@ import {
   type SharedSession,
 } from './database/sharedSession';
 import { createExportQueue, type ExportQueue } from './documents/exportQueue';
+import {
+  createRequestLimiter,
+  type RequestLimiter,
+} from './http/requestLimiter';
 import { createLogger } from './logger';
 import {
   createChangePublisher,
@@ -26,6 +30,7 @@ export interface AppContext {
   uploadLocker: Locker;
   changePublisher: ChangePublisher;
   exportQueue: ExportQueue;
+  requestLimiter: RequestLimiter;
   logger: Logger;
   getNow: () => Date;
 }
@@ -52,6 +57,10 @@ export function createContext(
       ? createS3MediaStore(config.s3)
       : createDiskMediaStore(config.mediaDirectory),
     exportQueue: createExportQueue(),
+    requestLimiter: createRequestLimiter(
+      database.$client,
+      config.requestsPerMinute,
+    ),
     uploadLocker: createUploadLocker(sharedSession),
     changePublisher: createChangePublisher(database.$client, logger),
   };

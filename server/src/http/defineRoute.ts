@@ -69,6 +69,14 @@ export function defineRoute<Description extends RouteDescription>(
       request,
       description.access,
     );
+    // A refused probe would make a load balancer or a phone treat the server as down.
+    if (!description.path.startsWith('/health')) {
+      await context.requestLimiter.countRequest(
+        request,
+        response,
+        actor?.userId,
+      );
+    }
     const params =
       description.params && parseInput(description.params, request.params);
     const query =

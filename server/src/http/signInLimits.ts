@@ -1,19 +1,20 @@
-import { createHash } from 'node:crypto';
-import { isIPv6 } from 'node:net';
 import { normalizeEmail, type ErrorCode } from '@waypost/domain';
 import type { Request, Response } from 'express';
-import {
-  RateLimiterPostgres,
-  type RateLimiterRes,
-} from 'rate-limiter-flexible';
 import type { AppContext } from '../context';
 import { ApiError } from '../errors';
 import type { Route } from './defineRoute';
 import { readJsonBody } from './jsonBody';
+import {
+  createCounterKey,
+  createRateLimitError,
+  createSharedCounters,
+  getClientNetwork,
+} from './rateCounters';
 
 const WINDOW_SECONDS = 300;
 const MAX_PASSWORD_FAILURES_PER_ADDRESS = 10;
 const MAX_PASSWORD_FAILURES_PER_ACCOUNT = 50;
+const REFUSAL_REASON = 'Too many failed sign-ins';
 const SIGN_IN_PATHS = [
   '/auth/code',
   '/auth/qr',
@@ -24,39 +25,11 @@ const FAILURE_CODES: ErrorCode[] = [
   'invalid_code',
   'invalid_credentials',
   'invalid_link',
+  'unauthenticated',
 ];
-
-/** One IPv6 client has a whole /64 network. */
-export function getClientNetwork(address: string): string {
-  if (!isIPv6(address) || address.includes('.')) {
-    return address;
-  }
-  const [head = [], tail = []] = address
-    .split('::')
-    .map(half => (half ? half.split(':') : []));
-  return [...head, ...Array(8 - head.length - tail.length).fill('0'), ...tail]
-    .slice(0, 4)
-    .join(':');
-}
-
-function createKey(...parts: string[]): string {
-  return createHash('sha256').update(JSON.stringify(parts)).digest('base64url');
-}
 
 function isSignInFailure(error: unknown): boolean {
   return error instanceof ApiError && FAILURE_CODES.includes(error.code);
-}
-
-function refuseAttempt(
-  response: Response,
-  { msBeforeNext }: RateLimiterRes,
-): ApiError {
-  const delaySeconds = Math.max(1, Math.ceil(msBeforeNext / 1000));
-  response.set('Retry-After', String(delaySeconds));
-  return new ApiError(
-    'rate_limited',
-    `Too many failed sign-ins; try again in ${delaySeconds} s`,
-  );
 }
 
 /** Limits failed sign-ins, in PostgreSQL. Successes are free, so a whole training can share one address. */
@@ -64,24 +37,22 @@ export function limitSignInFailures(
   context: AppContext,
   routes: Route[],
 ): Route[] {
-  const counters = new RateLimiterPostgres({
-    storeClient: context.database.$client,
-    storeType: 'pool',
-    tableName: 'rate_limits',
-    tableCreated: true,
+  const counters = createSharedCounters(context.database.$client, {
+    clearExpiredByTimeout: true,
     points: context.config.signInFailureLimit,
     duration: WINDOW_SECONDS,
   });
 
   async function limitAddress(
+    { access }: Route,
     request: Request,
     response: Response,
     signIn: () => Promise<void>,
   ) {
-    const key = createKey(getClientNetwork(request.ip ?? ''));
+    const key = createCounterKey(access, getClientNetwork(request.ip ?? ''));
     const counter = await counters.get(key);
     if (counter?.remainingPoints === 0) {
-      throw refuseAttempt(response, counter);
+      throw createRateLimitError(response, REFUSAL_REASON, counter);
     }
     await signIn().catch(async error => {
       if (isSignInFailure(error)) {
@@ -101,7 +72,7 @@ export function limitSignInFailures(
     const counter = await counters.penalty(key);
     try {
       if (counter.consumedPoints > limit) {
-        throw refuseAttempt(response, counter);
+        throw createRateLimitError(response, REFUSAL_REASON, counter);
       }
       await signIn();
     } catch (error) {
@@ -125,12 +96,12 @@ export function limitSignInFailures(
         ? normalizeEmail(request.body.email)
         : '';
     await limitGuesses(
-      createKey('account', email, getClientNetwork(request.ip ?? '')),
+      createCounterKey('account', email, getClientNetwork(request.ip ?? '')),
       MAX_PASSWORD_FAILURES_PER_ADDRESS,
       response,
       () =>
         limitGuesses(
-          createKey('account', email),
+          createCounterKey('account', email),
           MAX_PASSWORD_FAILURES_PER_ACCOUNT,
           response,
           signIn,
@@ -145,6 +116,7 @@ export function limitSignInFailures(
         const signIn = () =>
           route.handleRequest(routeContext, request, response);
         return limitAddress(
+          route,
           request,
           response,
           route.path === '/auth/password'
@@ -155,7 +127,10 @@ export function limitSignInFailures(
     };
   }
 
+  // Each refused API key writes a row to the exchange log. Those refusals have a counter of their own.
   return routes.map(route =>
-    SIGN_IN_PATHS.includes(route.path) ? limitRoute(route) : route,
+    route.access === 'apiKey' || SIGN_IN_PATHS.includes(route.path)
+      ? limitRoute(route)
+      : route,
   );
 }

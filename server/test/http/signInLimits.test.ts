@@ -1,6 +1,6 @@
 import supertest from 'supertest';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { getClientNetwork } from '../../src/http/signInLimits';
+import { getClientNetwork } from '../../src/http/rateCounters';
 import {
   createCoordinator,
   createUser,
@@ -38,6 +38,17 @@ function postPassword({ email }, password) {
 }
 
 describe('sign-in limits', () => {
+  it('counts unknown API keys apart from sign-ins', async () => {
+    const sendUnknownKey = () =>
+      supertest(directServer.url)
+        .get('/exchange/projects')
+        .auth('unknown', { type: 'bearer' });
+    await sendUnknownKey().expect(401);
+    await sendUnknownKey().expect(401);
+    await sendUnknownKey().expect(429);
+    expect(await failSignIns(directServer, ['192.0.2.1'])).toEqual([401]);
+  });
+
   it('does not count successes', async () => {
     const coordinator = await createCoordinator(directServer);
     for (let index = 0; index < 5; index++) {
