@@ -71,6 +71,39 @@ export async function findRefusalPage(
   return { items, totalCount };
 }
 
+function matchRefusalKeys(keys: RefusalKey[]) {
+  return or(
+    ...keys.map(({ userId, recordId }) =>
+      and(
+        eq(recordRefusals.userId, userId),
+        eq(recordRefusals.recordId, recordId),
+      ),
+    ),
+  );
+}
+
+export function countRefusals(
+  executor: Executor,
+  orgId: string,
+  keys: RefusalKey[],
+) {
+  return executor.$count(
+    recordRefusals,
+    and(eq(recordRefusals.orgId, orgId), matchRefusalKeys(keys)),
+  );
+}
+
+export function countActivities(
+  executor: Executor,
+  orgId: string,
+  ids: string[],
+) {
+  return executor.$count(
+    activities,
+    and(eq(activities.orgId, orgId), matchAnyId(activities.id, ids)),
+  );
+}
+
 /** Returns the author of each refusal that was still open. */
 export function markRefusalsDismissed(
   executor: Executor,
@@ -78,12 +111,6 @@ export function markRefusalsDismissed(
   keys: RefusalKey[],
   dismissedAt: Date,
 ) {
-  const keyConditions = keys.map(({ userId, recordId }) =>
-    and(
-      eq(recordRefusals.userId, userId),
-      eq(recordRefusals.recordId, recordId),
-    ),
-  );
   return executor
     .update(recordRefusals)
     .set({ dismissedAt })
@@ -92,7 +119,7 @@ export function markRefusalsDismissed(
       and(
         eq(users.id, recordRefusals.userId),
         matchOpenRefusals(orgId),
-        or(...keyConditions),
+        matchRefusalKeys(keys),
       ),
     )
     .returning({ id: users.id, name: users.displayName });

@@ -1,7 +1,11 @@
 import type { AppContext } from '../../context';
+import { ApiError, requireFound } from '../../errors';
 import { insertAuditLogs } from '../audit/repository';
 import type { Actor } from '../auth/sessionService';
+import { findUser } from '../users/repository';
 import {
+  countActivities,
+  countRefusals,
   findRefusalPage,
   findUnsyncedPeople,
   markRefusalsDismissed,
@@ -28,6 +32,9 @@ export function dismissRefusals(
   keys: RefusalKey[],
 ) {
   return context.database.transaction(async transaction => {
+    if ((await countRefusals(transaction, actor.orgId, keys)) === 0) {
+      throw new ApiError('not_found', 'No entry of refusals was found');
+    }
     const authors = await markRefusalsDismissed(
       transaction,
       actor.orgId,
@@ -43,11 +50,28 @@ export function dismissRefusals(
   });
 }
 
+async function assertSelectionFound(
+  { database }: AppContext,
+  { orgId }: Actor,
+  { userId, activityIds }: UnsyncedPhoneQuery,
+) {
+  if (userId) {
+    requireFound(await findUser(database, orgId, userId), 'User');
+  }
+  if (
+    activityIds &&
+    (await countActivities(database, orgId, activityIds)) === 0
+  ) {
+    throw new ApiError('not_found', 'No activity of activityIds was found');
+  }
+}
+
 export async function listUnsyncedPeople(
   context: AppContext,
   actor: Actor,
   query: UnsyncedPhoneQuery,
 ) {
+  await assertSelectionFound(context, actor, query);
   const now = context.getNow();
   const people = await findUnsyncedPeople(
     context.database,
