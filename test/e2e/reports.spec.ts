@@ -109,7 +109,9 @@ test('too many rows for Excel get a message that offers CSV', async ({
   page,
   server,
   fixture,
+  consoleMonitor,
 }) => {
+  consoleMonitor.allowMessage(/422 GET/);
   await insertManyTimeEntries(server, fixture, 50_001);
   await page.goto('/monitor');
   await page.getByRole('button', { name: 'Export' }).click();

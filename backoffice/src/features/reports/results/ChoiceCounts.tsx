@@ -10,7 +10,6 @@ import {
 } from '@mantine/core';
 import { spacing } from '@waypost/design-tokens';
 import { lazy, Suspense } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../../api/client';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useLocalizedText } from './useLocalizedText';
@@ -31,8 +30,7 @@ export function ChoiceCounts({
 }: {
   field: Schemas['TemplateTotals']['choiceFields'][number];
 }) {
-  const { i18n } = useTranslation();
-  const { formatNumber } = useFormatters();
+  const { formatNumber, languageTag } = useFormatters();
   const localizeText = useLocalizedText();
   const slices = field.options.map(({ option, label, count }, index) => ({
     name: localizeText(label) || option,
@@ -62,7 +60,7 @@ export function ChoiceCounts({
               </Text>
               <Text fw={600}>{formatNumber(value)}</Text>
               <Text c="dimmed" miw="5ch" ta="end">
-                {(value / field.answerCount).toLocaleString(i18n.language, {
+                {(value / field.answerCount).toLocaleString(languageTag, {
                   style: 'percent',
                 })}
               </Text>

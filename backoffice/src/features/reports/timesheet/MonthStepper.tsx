@@ -3,6 +3,7 @@ import { mdiChevronLeft, mdiChevronRight } from '@mdi/js';
 import { formatCalendarDate } from '@waypost/domain';
 import { useTranslation } from 'react-i18next';
 import { Icon } from '../../../components/Icon';
+import { useFormatters } from '../../../hooks/useFormatters';
 import { addMonths } from '../periods';
 
 interface MonthStepperProps {
@@ -11,7 +12,8 @@ interface MonthStepperProps {
 }
 
 export function MonthStepper({ month, onChange }: MonthStepperProps) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
+  const { languageTag } = useFormatters();
   return (
     <Group gap="xs" wrap="nowrap">
       <ActionIcon
@@ -21,7 +23,7 @@ export function MonthStepper({ month, onChange }: MonthStepperProps) {
         <Icon path={mdiChevronLeft} isDirectional />
       </ActionIcon>
       <Title order={2} miw="14ch" ta="center" aria-live="polite">
-        {formatCalendarDate(`${month}-01`, i18n.language, {
+        {formatCalendarDate(`${month}-01`, languageTag, {
           month: 'long',
           year: 'numeric',
         })}

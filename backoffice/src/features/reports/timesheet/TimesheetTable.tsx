@@ -43,10 +43,11 @@ interface TimesheetTableProps {
 }
 
 export function TimesheetTable({ timesheet, isStale }: TimesheetTableProps) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
+  const { languageTag } = useFormatters();
   const { dates, items, totals } = timesheet;
   const formatDate = (date: string, options: Intl.DateTimeFormatOptions) =>
-    formatCalendarDate(date, i18n.language, options);
+    formatCalendarDate(date, languageTag, options);
   return (
     <div
       className={classes.scroller}
