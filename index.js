@@ -7,12 +7,13 @@ import { name as appName } from './app.json';
 import { createNativeServices } from './src/services/native';
 import { registerHeadlessTask } from './src/services/native/lifecycle';
 import { runBackgroundSync } from './src/usecases/runBackgroundSync';
+import { startApp } from './src/usecases/startApp';
 
-const services = createNativeServices();
+const app = startApp(createNativeServices());
 
 function Root() {
-  return <App services={services} />;
+  return <App app={app} />;
 }
 
 AppRegistry.registerComponent(appName, () => Root);
-registerHeadlessTask(() => runBackgroundSync(services), services.crashReporter);
+registerHeadlessTask(() => runBackgroundSync(app), app.services.crashReporter);

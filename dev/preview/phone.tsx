@@ -1,6 +1,7 @@
 import { createRoot } from 'react-dom/client';
 import { StyleSheet, View } from 'react-native';
 import { App } from '../../App';
+import { startApp } from '../../src/usecases/startApp';
 import { createPreviewServices } from './createPreviewServices';
 import { loadFonts } from './loadFonts';
 
@@ -14,6 +15,6 @@ document.documentElement.dir = direction.dir;
 
 createRoot(document.getElementById('root')!).render(
   <View {...direction} style={StyleSheet.absoluteFill}>
-    <App services={services} />
+    <App app={startApp(services)} />
   </View>,
 );

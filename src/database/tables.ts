@@ -131,7 +131,7 @@ export interface Tables {
   drafts: {
     id: string;
     activityId: string;
-    type: 'update' | 'result';
+    type: 'time_entry' | 'update' | 'result';
     contentJson: string;
     updatedAt: string;
   };

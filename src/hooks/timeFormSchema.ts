@@ -2,18 +2,11 @@ import {
   MAX_NOTE_LENGTH,
   parseNumber,
   validateTimeEntry,
-  type CalendarDate,
   type TimeEntryContext,
   type TimeEntryError,
 } from '@waypost/domain';
 import { z } from 'zod';
-
-export interface TimeFormValues {
-  date: CalendarDate;
-  hours: string;
-  minutes: string;
-  note: string;
-}
+import type { TimeContent } from '../repositories/draftRepository';
 
 export type TimeFormError = TimeEntryError | 'not_a_number';
 
@@ -24,18 +17,11 @@ export const ERROR_FIELDS = {
   daily_limit_exceeded: 'minutes',
   date_in_future: 'date',
   date_before_start: 'date',
-} as const satisfies Record<TimeFormError, keyof TimeFormValues>;
-
-export function formatDurationFields(totalMinutes: number) {
-  return {
-    hours: String(Math.floor(totalMinutes / 60)),
-    minutes: String(totalMinutes % 60),
-  };
-}
+} as const satisfies Record<TimeFormError, keyof TimeContent>;
 
 /** An empty input is zero and hours may have decimals. Returns null for text that is not such a number. */
 export function parseDurationFields(
-  values: TimeFormValues,
+  values: TimeContent,
   locale: string,
 ): number | null {
   const hours = parseNumber(values.hours.trim() || '0', locale);

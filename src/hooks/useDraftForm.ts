@@ -1,18 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { useQueryClient } from '@tanstack/react-query';
 import { useFormik } from 'formik';
-import { useEffect, useState } from 'react';
 import type { z } from 'zod';
 import { useStore } from 'zustand';
 import type { Draft } from '../repositories/draftRepository';
-import { discardDraft } from '../usecases/discardDraft';
-import { createDraftAutosave } from '../usecases/draftAutosave';
 import type { ReportInput } from '../usecases/saveReport';
 import type { UserContext } from '../usecases/userContext';
 import { useActivity } from './useActivity';
+import { useAutosave } from './useAutosave';
 import { useToast } from './useToast';
 import { useUserAction } from './useUserAction';
-import { useUserContext } from './useUserContext';
 
 interface DraftFormOptions<Content> {
   draft: Draft<Content>;
@@ -40,24 +36,10 @@ export function useDraftForm<Content extends object>({
   isEmpty,
   saveRecord,
 }: DraftFormOptions<Content>) {
-  const context = useUserContext();
   const navigation = useNavigation();
-  const queryClient = useQueryClient();
   const showToast = useToast();
   const activity = useActivity(draft.activityId).data;
-  const [autosave] = useState(() =>
-    createDraftAutosave(context, draft, isEmpty),
-  );
-
-  useEffect(() => {
-    const unsubscribe = context.services.lifecycle.onForegroundChange(
-      autosave.flushDraft,
-    );
-    return () => {
-      unsubscribe();
-      void autosave.flushDraft().then(() => queryClient.invalidateQueries());
-    };
-  }, [autosave, context.services, queryClient]);
+  const autosave = useAutosave(draft, isEmpty);
 
   const input = {
     activityId: draft.activityId,
@@ -65,25 +47,22 @@ export function useDraftForm<Content extends object>({
     correctedRecordId: isCorrection ? draft.id : undefined,
   };
   const submission = useUserAction(
-    () =>
+    context =>
       autosave.finishDraft(
-        async content => (await saveRecord(context, input, content)) !== null,
+        content => saveRecord(context, input, content),
+        recordId => recordId !== null,
       ),
-    isSaved => {
+    recordId => {
       showToast(
-        isSaved ? 'common.savedOnPhone' : 'reporting.draft.originalResent',
+        recordId ? 'common.savedOnPhone' : 'reporting.draft.originalResent',
       );
-      if (isSaved) {
+      if (recordId) {
         navigation.goBack();
       }
     },
   );
-  const discarding = useUserAction(
-    () =>
-      autosave.finishDraft(() =>
-        discardDraft(context, draft.id).then(() => true),
-      ),
-    () => navigation.goBack(),
+  const discarding = useUserAction(autosave.discardDraft, () =>
+    navigation.goBack(),
   );
 
   const listIssues = (content: Content) =>

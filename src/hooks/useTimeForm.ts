@@ -1,36 +1,29 @@
 import { useNavigation } from '@react-navigation/native';
 import { useFormik } from 'formik';
-import { useEffect, useRef, useState } from 'react';
-import {
-  getTimeEntryContext,
-  logTime,
-  type LogTimeInput,
-} from '../usecases/logTime';
+import { useEffect, useState } from 'react';
+import type { Draft, TimeContent } from '../repositories/draftRepository';
+import { getTimeEntryContext, logTime } from '../usecases/logTime';
+import { isDraftAllowed, type TimeFormTarget } from '../usecases/openTimeDraft';
 import type { TimerSegment } from '../usecases/timerSegment';
 import {
   createTimeFormSchema,
   ERROR_FIELDS,
   parseDurationFields,
   type TimeFormError,
-  type TimeFormValues,
 } from './timeFormSchema';
+import { useAutosave } from './useAutosave';
 import { useLocale } from './useLocale';
 import { useToast } from './useToast';
 import { useUserAction } from './useUserAction';
 import { useUserContext } from './useUserContext';
 import { useUserQuery } from './useUserQuery';
 
-export type TimeFormTarget = Pick<
-  LogTimeInput,
-  'activityId' | 'correctedRecordId' | 'isFromTimer'
->;
-
 export type TimeFormState = ReturnType<typeof useTimeForm>;
 
 /** After a save the form leaves the screen, or calls `onNextSegment` when the timer has another day. */
 export function useTimeForm(
   target: TimeFormTarget,
-  initialValues: TimeFormValues,
+  draft: Draft<TimeContent>,
   onNextSegment: (segment: TimerSegment) => void,
 ) {
   const context = useUserContext();
@@ -38,16 +31,31 @@ export function useTimeForm(
   const showToast = useToast();
   const { languageTag } = useLocale();
   const [isFinished, setIsFinished] = useState(false);
-  // Validation is asynchronous, so the submit of a second tap can arrive after the first was saved.
-  const isSavedRef = useRef(false);
+  const autosave = useAutosave(
+    draft,
+    ({ hours, minutes, note }) =>
+      !isDraftAllowed(target) || `${hours}${minutes}${note}`.trim() === '',
+  );
 
-  const saveAction = useUserAction(logTime, outcome => {
+  function saveEntry() {
+    return autosave.finishDraft(
+      content =>
+        logTime(context, {
+          ...target,
+          ...content,
+          minutes: parseDurationFields(content, languageTag) ?? 0,
+          draftId: draft.id,
+        }),
+      ({ error }) => error === null,
+    );
+  }
+
+  const saveAction = useUserAction(saveEntry, outcome => {
     if (outcome.error === 'no_longer_rejected') {
       showToast('activities.logTime.noLongerRejected');
     } else if (outcome.error) {
       formik.setFieldError(ERROR_FIELDS[outcome.error], outcome.error);
     } else {
-      isSavedRef.current = true;
       showToast('common.savedOnPhone');
       if (outcome.nextSegment) {
         onNextSegment(outcome.nextSegment);
@@ -57,8 +65,8 @@ export function useTimeForm(
     }
   });
 
-  const formik = useFormik<TimeFormValues>({
-    initialValues,
+  const formik = useFormik({
+    initialValues: draft.content,
     validateOnChange: false,
     async validate(values) {
       const entryContext = await getTimeEntryContext(
@@ -74,17 +82,8 @@ export function useTimeForm(
         error?.issues.map(({ path, message }) => [path[0], message]) ?? [],
       );
     },
-    onSubmit(values) {
-      if (!isSavedRef.current) {
-        const minutes = parseDurationFields(values, languageTag) ?? 0;
-        saveAction.runAction({
-          ...target,
-          date: values.date,
-          minutes,
-          note: values.note,
-        });
-      }
-    },
+    // Validation is asynchronous, so the submit of a second tap can arrive after the first was saved.
+    onSubmit: () => void (autosave.isStopped() || saveAction.runAction()),
   });
   const { values } = formik;
   const { data: entryContext } = useUserQuery(
@@ -104,13 +103,18 @@ export function useTimeForm(
     errors: formik.errors as { date?: TimeFormError; minutes?: TimeFormError },
     totalMinutes: parseDurationFields(values, languageTag),
     loggedMinutesOnDate: entryContext?.loggedMinutesOnDate ?? 0,
-    hasUnsavedEdits: formik.dirty && !isFinished,
+    /** A restored draft counts, because the user has not saved its time. */
+    hasUnsavedEdits: (formik.dirty || draft.updatedAt !== null) && !isFinished,
+    discardDraft: () =>
+      void autosave
+        .discardDraft()
+        .catch(context.services.crashReporter.reportError),
     isSaving: saveAction.isPending || isFinished,
-    changeValues: (changes: Partial<TimeFormValues>) =>
-      void formik.setValues(
-        current => ({ ...current, ...changes }),
-        formik.submitCount > 0,
-      ),
+    changeValues(changes: Partial<TimeContent>) {
+      const content = { ...autosave.getContent(), ...changes };
+      autosave.setContent(content);
+      void formik.setValues(content, formik.submitCount > 0);
+    },
     submitForm: () =>
       void formik.submitForm().catch(() => showToast('errors.saveFailed')),
     closeForm: () => setIsFinished(true),

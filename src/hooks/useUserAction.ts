@@ -1,3 +1,4 @@
+import { Keyboard } from 'react-native';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useRef } from 'react';
 import type { UserContext } from '../usecases/userContext';
@@ -18,7 +19,7 @@ export function useUserAction<Input = void, Output = void>(
   const showToast = useToast();
   const isRunningRef = useRef(false);
 
-  const { mutate, isPending } = useMutation({
+  const { mutate, isPending, isError } = useMutation({
     mutationFn: (input: Input) => runUseCase(context, input),
     onSuccess(output, input) {
       void queryClient.invalidateQueries();
@@ -26,6 +27,8 @@ export function useUserAction<Input = void, Output = void>(
     },
     onError(error) {
       context.services.crashReporter.reportError(error);
+      // The keyboard would cover the toast.
+      Keyboard.dismiss();
       showToast('errors.saveFailed');
     },
     onSettled() {
@@ -40,5 +43,5 @@ export function useUserAction<Input = void, Output = void>(
     }
   }
 
-  return { runAction, isPending };
+  return { runAction, isPending, isError };
 }

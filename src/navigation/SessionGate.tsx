@@ -5,6 +5,7 @@ import { UserContextProvider } from '../hooks/useUserContext';
 import { activityScreens } from '../screens/activities/routes';
 import { authScreens } from '../screens/auth/routes';
 import { StartScreen } from '../screens/auth/StartScreen';
+import { UnreadableScreen } from '../screens/auth/UnreadableScreen';
 import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
 import { reportingScreens } from '../screens/reporting/routes';
 import { settingsScreens } from '../screens/settings/routes';
@@ -27,9 +28,8 @@ export function SessionGate() {
   const session = useStore(sessionStore);
   return (
     <QueryClientProvider client={queryClient}>
-      {(session.status === 'starting' || session.status === 'unreadable') && (
-        <StartScreen isUnreadable={session.status === 'unreadable'} />
-      )}
+      {session.status === 'starting' && <StartScreen />}
+      {session.status === 'unreadable' && <UnreadableScreen />}
       {session.status === 'signedOut' && (
         <StackNavigator screens={SIGNED_OUT_SCREENS} />
       )}

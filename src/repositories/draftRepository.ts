@@ -1,7 +1,16 @@
 import { sql } from 'kysely';
+import type { CalendarDate } from '@waypost/domain';
 import type { Database } from '../database/connection';
 import type { Tables } from '../database/tables';
 import type { ImportedFile } from './attachmentRepository';
+
+/** The duration is text as typed. */
+export interface TimeContent {
+  date: CalendarDate;
+  hours: string;
+  minutes: string;
+  note: string;
+}
 
 export interface UpdateContent {
   body: string;

@@ -54,6 +54,23 @@ export function createDraftAutosave<Content extends object>(
     return lastWrite;
   }
 
+  /** Runs `consumeDraft`. If that deleted the draft, by `isConsumed`, no later autosave recreates it. */
+  async function finishDraft<Outcome>(
+    consumeDraft: (content: Content) => Promise<Outcome>,
+    isConsumed: (outcome: Outcome) => boolean,
+  ): Promise<Outcome> {
+    await flushDraft();
+    isStopped = true;
+    try {
+      const outcome = await consumeDraft(content);
+      isStopped = isConsumed(outcome);
+      return outcome;
+    } catch (error) {
+      isStopped = false;
+      throw error;
+    }
+  }
+
   return {
     status,
     flushDraft,
@@ -63,19 +80,11 @@ export function createDraftAutosave<Content extends object>(
       content = nextContent;
       cancelDelay ??= clock.schedule(flushDraft, AUTOSAVE_DELAY_MS);
     },
-    /** Runs `consumeDraft`, which resolves to whether it deleted the draft. No later autosave recreates it. */
-    async finishDraft(
-      consumeDraft: (content: Content) => Promise<boolean>,
-    ): Promise<boolean> {
-      await flushDraft();
-      isStopped = true;
-      let isConsumed = false;
-      try {
-        isConsumed = await consumeDraft(content);
-        return isConsumed;
-      } finally {
-        isStopped = isConsumed;
-      }
-    },
+    finishDraft,
+    discardDraft: () =>
+      finishDraft(
+        () => discardDraft(context, draft.id),
+        () => true,
+      ),
   };
 }

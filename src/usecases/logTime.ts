@@ -7,6 +7,7 @@ import {
 } from '@waypost/domain';
 import type { Database } from '../database/connection';
 import { getActivityStartDate } from '../repositories/activityRepository';
+import { deleteDraft } from '../repositories/draftRepository';
 import { enqueueRecord } from '../repositories/outboxRepository';
 import { deleteRejectedRecord } from '../repositories/rejectedRecordRepository';
 import {
@@ -27,6 +28,8 @@ export interface LogTimeInput {
   date: CalendarDate;
   minutes: number;
   note: string;
+  /** The draft that the entry replaces. */
+  draftId?: string;
   /** The rejected entry that this one replaces. */
   correctedRecordId?: string;
   /** The entry stands for the first segment of the stopped timer. */
@@ -77,6 +80,7 @@ async function storeEntry(
     date,
     minutes,
     note,
+    draftId,
     correctedRecordId,
     isFromTimer,
   }: LogTimeInput,
@@ -108,6 +112,9 @@ async function storeEntry(
   };
   await insertTimeEntry(transaction, entry);
   await enqueueRecord(transaction, 'time_entry', entry);
+  if (draftId) {
+    await deleteDraft(transaction, draftId);
+  }
   return {
     error: null,
     nextSegment: isFromTimer ? await consumeTimerSegment(transaction) : null,

@@ -1,29 +1,23 @@
-import {
-  getStoredPreferences,
-  getStoredSession,
-} from '../repositories/keychainRepository';
-import type { Services } from '../services';
-import { createAppContext } from './appContext';
-import { createUserContext, openUserDatabase } from './session/openUserContext';
+import type { AppContext, SessionState } from './appContext';
 
-/** One sync cycle without screens, for when the system wakes a closed app. */
-export async function runBackgroundSync(services: Services): Promise<void> {
-  const session = await getStoredSession(services.secureStore);
-  if (!session) {
-    return;
-  }
-  const app = createAppContext(services);
-  app.preferenceStore.setState(
-    (await getStoredPreferences(services.secureStore)) ?? {},
-  );
-  const database = await openUserDatabase(services, session.user.id);
-  // A revoked session is handled at the next start, when the user can be told.
-  const { synchronizer } = createUserContext(app, session, database, () => {});
-  try {
-    await synchronizer.syncNow();
-    await synchronizer.waitUntilIdle();
-  } finally {
-    await synchronizer.stop();
-    await database.destroy();
+function waitForSession({ sessionStore }: AppContext): Promise<SessionState> {
+  return new Promise(resolve => {
+    function checkSession(session: SessionState) {
+      if (session.status !== 'starting') {
+        unsubscribe();
+        resolve(session);
+      }
+    }
+    const unsubscribe = sessionStore.subscribe(checkSession);
+    checkSession(sessionStore.getState());
+  });
+}
+
+/** One sync cycle with its uploads, for when the system wakes the app without its screens. */
+export async function runBackgroundSync(app: AppContext): Promise<void> {
+  const session = await waitForSession(app);
+  if (session.status === 'signedIn') {
+    await session.context.synchronizer.syncNow();
+    await session.context.synchronizer.waitUntilIdle();
   }
 }

@@ -4,11 +4,7 @@ import {
   listRecordAttachments,
   type ImportedFile,
 } from '../repositories/attachmentRepository';
-import {
-  deleteDraft,
-  listDraftPaths,
-  type DraftType,
-} from '../repositories/draftRepository';
+import { deleteDraft, listDraftPaths } from '../repositories/draftRepository';
 import { enqueueRecord } from '../repositories/outboxRepository';
 import { deleteRejectedRecord } from '../repositories/rejectedRecordRepository';
 import { deleteUnusedFiles } from './deleteUnusedFiles';
@@ -23,7 +19,7 @@ export interface ReportInput {
 }
 
 interface Report extends ReportInput {
-  type: DraftType;
+  type: 'update' | 'result';
   attachments: (ImportedFile & { id: string })[];
   insertRecord: (
     transaction: Database,

@@ -1,11 +1,6 @@
-import {
-  useNavigation,
-  usePreventRemove,
-  type NavigationAction,
-} from '@react-navigation/native';
 import { useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ScrollView } from 'react-native';
+import { Keyboard, type ScrollView } from 'react-native';
 import type { DraftControls } from '../../hooks/useDraftForm';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
@@ -13,6 +8,7 @@ import { IconButton } from '../ui/IconButton';
 import { Notice } from '../ui/Notice';
 import { Screen, ScrollContent } from '../ui/Screen';
 import { TopBar } from '../ui/TopBar';
+import { LeaveWarning } from './LeaveWarning';
 
 interface DraftScreenProps {
   title: string;
@@ -36,17 +32,8 @@ export function DraftScreen({
   children,
 }: DraftScreenProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const styles = useStyles();
   const [isDiscardShown, setIsDiscardShown] = useState(false);
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
-    null,
-  );
-
-  usePreventRemove(form.hasFailed, ({ data: { action } }) =>
-    form.isFinished() ? navigation.dispatch(action) : setBlockedAction(action),
-  );
-
   return (
     <Screen
       header={
@@ -60,7 +47,10 @@ export function DraftScreen({
                 icon="trash-can-outline"
                 color="textMuted"
                 label={t('reporting.draft.discard')}
-                onPress={() => setIsDiscardShown(true)}
+                onPress={() => {
+                  Keyboard.dismiss();
+                  setIsDiscardShown(true);
+                }}
               />
             )
           }
@@ -121,19 +111,13 @@ export function DraftScreen({
           onDismiss={() => setIsDiscardShown(false)}
         />
       )}
-      {blockedAction && (
-        <ConfirmSheet
-          isDestructive
-          title={t('reporting.draft.leaveTitle')}
-          message={t('reporting.draft.saveFailed')}
-          confirmLabel={t('reporting.draft.leave')}
-          onConfirm={() => {
-            setBlockedAction(null);
-            navigation.dispatch(blockedAction);
-          }}
-          onDismiss={() => setBlockedAction(null)}
-        />
-      )}
+      <LeaveWarning
+        isEnabled={form.hasFailed}
+        isSaved={form.isFinished}
+        title={t('reporting.draft.leaveTitle')}
+        message={t('reporting.draft.saveFailed')}
+        confirmLabel={t('reporting.draft.leave')}
+      />
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from './Button';
+import { FieldError } from './Field';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 
@@ -10,6 +11,8 @@ interface ConfirmSheetProps {
   confirmLabel: string;
   isDestructive?: boolean;
   isLoading?: boolean;
+  /** On a phone the sheet is a window of its own, which covers the toast. */
+  hasSaveFailed?: boolean;
   onConfirm: () => void;
   onDismiss: () => void;
   /** Shown between the message and the buttons. */
@@ -22,6 +25,7 @@ export function ConfirmSheet({
   confirmLabel,
   isDestructive,
   isLoading,
+  hasSaveFailed,
   onConfirm,
   onDismiss,
   children,
@@ -33,6 +37,7 @@ export function ConfirmSheet({
         {message}
       </Text>
       {children}
+      {hasSaveFailed && <FieldError message={t('errors.saveFailed')} />}
       <Button
         label={confirmLabel}
         variant={isDestructive ? 'danger' : 'primary'}

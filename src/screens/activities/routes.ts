@@ -1,12 +1,11 @@
-import type { CalendarDate } from '@waypost/domain';
-import type { TimeFormTarget } from '../../hooks/useTimeForm';
+import type { TimeFormTarget } from '../../usecases/openTimeDraft';
 import { TimeEntriesScreen } from '../progress/TimeEntriesScreen';
 import { ActivityDetailScreen } from './ActivityDetailScreen';
 import { LogTimeScreen } from './LogTimeScreen';
 
 export type ActivityRoutes = {
   ActivityDetail: { activityId: string };
-  LogTime: TimeFormTarget & { date?: CalendarDate; minutes?: number };
+  LogTime: TimeFormTarget;
   TimeEntries: undefined;
 };
 

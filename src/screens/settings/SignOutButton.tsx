@@ -40,11 +40,7 @@ export function SignOutButton() {
               : 'settings.signOut.confirm',
           )}
           isDestructive
-          onConfirm={() =>
-            signOut(app, { wasRevoked: false }).catch(
-              app.services.crashReporter.reportError,
-            )
-          }
+          onConfirm={() => void signOut(app, { wasRevoked: false })}
           onDismiss={() => setIsConfirming(false)}
         >
           {unsyncedCount > 0 && (

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../components/ui/Badge';
+import { FORM_ROUTES } from '../../hooks/formRoutes';
 import type { BlockedDraft } from '../../repositories/queueRepository';
 import { IconTile, QueueCard } from './QueueCard';
 
@@ -16,7 +17,7 @@ export function BlockedDraftCard({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const viewDraft = () =>
-    navigation.navigate(type === 'update' ? 'NewUpdate' : 'ResultForm', {
+    navigation.navigate(FORM_ROUTES[type], {
       activityId,
       draftId: id,
     });

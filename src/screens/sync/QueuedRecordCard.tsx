@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { SyncBadge } from '../../components/activities/SyncBadge';
+import { FORM_ROUTES } from '../../hooks/formRoutes';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useUserAction } from '../../hooks/useUserAction';
 import type { QueuedRecord } from '../../repositories/queueRepository';
@@ -13,14 +14,6 @@ const RECORD_ICONS = {
   result: 'clipboard-check-outline',
   activity_start: 'play-outline',
   completion_request: 'flag-checkered',
-} as const;
-
-const CORRECTION_ROUTES = {
-  time_entry: 'LogTime',
-  update: 'NewUpdate',
-  result: 'ResultForm',
-  activity_start: null,
-  completion_request: null,
 } as const;
 
 interface QueuedRecordCardProps {
@@ -38,7 +31,7 @@ export function QueuedRecordCard({ record, onDiscard }: QueuedRecordCardProps) {
     synchronizer.retryRecord(id),
   );
   const typeName = t(`reporting.recordTypes.${recordType}`);
-  const correctionRoute = CORRECTION_ROUTES[recordType];
+  const correctionRoute = FORM_ROUTES[recordType];
   const viewRecord = () =>
     navigation.navigate('RecordDetail', { recordId: id, recordType });
 

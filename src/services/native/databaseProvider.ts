@@ -7,7 +7,7 @@ import {
 } from './fileSystem';
 
 const OPENING_STATEMENTS = [
-  // A background sync can hold a second connection.
+  // The connection of a previous JavaScript context, such as before a reload, may hold a lock.
   'pragma busy_timeout = 10000',
   // SQLCipher checks the key at the first read, which must come before any write.
   'select count(*) from sqlite_master',

@@ -1,7 +1,8 @@
 import Geolocation from 'react-native-geolocation-service';
 import type { LocationProvider } from '../location';
 
-const TIMEOUT_MS = 15_000;
+/** Without a network to assist it, a first GPS fix takes a minute or more. Saving does not wait for it. */
+const TIMEOUT_MS = 120_000;
 const MAX_POSITION_AGE_MS = 60_000;
 
 export function createLocationProvider(): LocationProvider {

@@ -10,11 +10,12 @@ export function startSession(
   session: StoredSession,
   database: Database,
 ): void {
-  const context = createUserContext(app, session, database, () => {
-    signOut(app, { wasRevoked: true }).catch(
-      app.services.crashReporter.reportError,
-    );
-  });
+  const context = createUserContext(
+    app,
+    session,
+    database,
+    () => void signOut(app, { wasRevoked: true }),
+  );
   app.services.network.setServerUrl(session.serverUrl);
   app.sessionStore.setState(
     { status: 'signedIn', context, serverUrl: session.serverUrl },

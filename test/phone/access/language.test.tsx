@@ -1,13 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import {
   createPhoneFixture,
+  killAndRestartApp,
   renderSignedInApp,
-  restartApp,
 } from '../support/renderApp';
-import { openSettings, pressButton } from './steps';
+import { openTab, pressButton } from '../support/steps';
 
 async function chooseLanguage(name) {
-  await openSettings();
+  await openTab(/Settings/);
   await pressButton(/Language/);
   await act(async () => fireEvent.press(screen.getByRole('radio', { name })));
 }
@@ -25,7 +25,7 @@ it('keeps a chosen language after a restart', async () => {
   const fixture = createPhoneFixture();
   await renderSignedInApp(fixture);
   await chooseLanguage('Español');
-  await restartApp(fixture);
+  await killAndRestartApp(fixture);
   expect(await screen.findByRole('tab', { name: /Ajustes/ })).toBeOnTheScreen();
 });
 

@@ -1,25 +1,27 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { runBackgroundSync } from '../../../src/usecases/runBackgroundSync';
 import {
-  createPhoneFixture,
+  createActivityFixture,
   renderApp,
   renderSignedInApp,
-  setOnline,
+  startProcess,
+  stopProcess,
 } from '../support/renderApp';
 import {
-  confirmSignOut,
-  logFifteenMinutes,
-  openSettings,
+  openTab,
   pressButton,
-  submitCode,
-} from './steps';
+  pressText,
+  returnToForeground,
+  setOnline,
+  typeText,
+} from '../support/steps';
+import { confirmSignOut, logFifteenMinutes, submitCode } from './steps';
 
 async function renderWithActivity() {
-  const fixture = createPhoneFixture();
-  const activity = fixture.server.addActivity(fixture.team);
+  const fixture = createActivityFixture();
   await renderSignedInApp(fixture);
-  await screen.findByText(activity.title);
-  return { ...fixture, activity };
+  await screen.findByText(fixture.activity.title);
+  return fixture;
 }
 
 async function renderWithPendingEntries(entryCount) {
@@ -32,10 +34,9 @@ async function renderWithPendingEntries(entryCount) {
 }
 
 async function typeDraft(activity, text) {
-  fireEvent.press(screen.getByText(activity.title));
+  await pressText(activity.title);
   await pressButton('New update');
-  const input = await screen.findByLabelText('What happened?');
-  await act(async () => fireEvent.changeText(input, text));
+  await typeText('What happened?', text);
   await pressButton('Close');
   await pressButton('Back');
 }
@@ -50,11 +51,22 @@ describe('signing out', () => {
   it('warns about a draft', async () => {
     const { activity } = await renderWithActivity();
     await typeDraft(activity, 'The handle is loose');
-    await openSettings();
+    await openTab(/Settings/);
     await pressButton('Sign out');
     expect(
       await screen.findByText('1 item has not been sent'),
     ).toBeOnTheScreen();
+  });
+
+  it('shows Retry, not Welcome, when the keychain keeps the session', async () => {
+    const { services } = await renderWithActivity();
+    jest
+      .spyOn(services.secureStore, 'deleteValue')
+      .mockRejectedValueOnce(new Error('The keystore is locked'));
+    await openTab(/Settings/);
+    await pressButton('Sign out');
+    await pressButton('Yes, sign out');
+    expect(await screen.findByText('Retry')).toBeOnTheScreen();
   });
 
   it('keeps a draft for the user’s return', async () => {
@@ -62,7 +74,7 @@ describe('signing out', () => {
     await typeDraft(activity, 'The handle is loose');
     await confirmSignOut();
     await submitCode(server.issueCode(worker));
-    fireEvent.press(await screen.findByText(activity.title));
+    await pressText(activity.title);
     await pressButton('New update');
     expect(
       await screen.findByDisplayValue('The handle is loose'),
@@ -111,6 +123,22 @@ describe('an ended session', () => {
     );
   });
 
+  it.each([
+    ['New update', 'What happened?'],
+    ['Log time', 'Note (optional)'],
+  ])('keeps the text of an open %s form', async (formName, label) => {
+    const fixture = await renderWithActivity();
+    await pressText(fixture.activity.title);
+    await pressButton(formName);
+    await typeText(label, 'The handle is loose');
+    fixture.server.deactivateUser(fixture.worker);
+    await returnToForeground(fixture);
+    await screen.findByText(/Your coordinator signed this phone out/);
+    expect(await fixture.selectRows('select contentJson from drafts')).toEqual([
+      { contentJson: expect.stringContaining('The handle is loose') },
+    ]);
+  });
+
   it('returns a deactivated user to Welcome and keeps their unsent work', async () => {
     const fixture = await renderWithPendingEntries(1);
     fixture.server.deactivateUser(fixture.worker);
@@ -122,23 +150,59 @@ describe('an ended session', () => {
   });
 });
 
-describe('a closed app', () => {
-  it('offers Retry and loses nothing when the keychain rejects a read', async () => {
+describe('unreadable data', () => {
+  async function startWithLockedKeychain() {
     const fixture = await renderWithPendingEntries(1);
-    await screen.unmountAsync();
+    await stopProcess();
     jest
       .spyOn(fixture.services.secureStore, 'getValue')
       .mockRejectedValueOnce(new Error('User interaction is not allowed'));
     await renderApp(fixture);
+    return fixture;
+  }
+
+  it('offers Retry and loses nothing when the keychain rejects a read', async () => {
+    await startWithLockedKeychain();
     await pressButton('Retry');
     expect(await screen.findByText('1 unsynced')).toBeOnTheScreen();
   });
 
-  it('sends pending entries in a background sync', async () => {
-    const { server, services } = await renderWithPendingEntries(1);
-    await screen.unmountAsync();
-    services.network.setState({ isOnline: true });
-    await runBackgroundSync(services);
-    expect(server.store.timeEntries).toHaveLength(1);
+  it('is read again when the app comes to the foreground', async () => {
+    await returnToForeground(await startWithLockedKeychain());
+    expect(await screen.findByText('1 unsynced')).toBeOnTheScreen();
+  });
+
+  it('is kept while another user signs in', async () => {
+    const fixture = await renderWithActivity();
+    const { server, services, leader, worker } = fixture;
+    await stopProcess();
+    await services.secureStore.setValue(`database.${worker.id}`, 'wrong key');
+    await renderApp(fixture);
+    await pressButton('Sign in with a new code');
+    await submitCode(server.issueCode(leader));
+    await screen.findByText(fixture.activity.title);
+    expect([...services.databases.databasesByName.keys()]).toEqual([
+      worker.id,
+      leader.id,
+    ]);
+  });
+});
+
+describe('a background sync', () => {
+  it('sends the pending entries of a closed app', async () => {
+    const fixture = await renderWithPendingEntries(1);
+    await stopProcess();
+    await setOnline(fixture, true);
+    await runBackgroundSync(startProcess(fixture));
+    expect(fixture.server.store.timeEntries).toHaveLength(1);
+  });
+
+  it('shares its database connection with screens that open meanwhile', async () => {
+    const fixture = await renderWithActivity();
+    await stopProcess();
+    const openDatabase = jest.spyOn(fixture.services.databases, 'openDatabase');
+    const app = startProcess(fixture);
+    await Promise.all([runBackgroundSync(app), renderApp(fixture, app)]);
+    expect(openDatabase).toHaveBeenCalledTimes(1);
   });
 });

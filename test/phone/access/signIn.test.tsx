@@ -2,11 +2,11 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { formatQrPayload } from '@waypost/domain';
 import {
   createPhoneFixture,
+  killAndRestartApp,
   renderApp,
-  restartApp,
-  setOnline,
 } from '../support/renderApp';
-import { pressButton, scanQr, submitCode } from './steps';
+import { pressButton, setOnline } from '../support/steps';
+import { scanQr, submitCode } from './steps';
 
 const EMPTY_LIST = 'No activities released to you yet.';
 
@@ -69,7 +69,7 @@ describe('code sign-in', () => {
     const fixture = await renderWelcome();
     await submitCode(fixture.credential);
     await screen.findByText(EMPTY_LIST);
-    await restartApp(fixture);
+    await killAndRestartApp(fixture);
     expect(await screen.findByText(EMPTY_LIST)).toBeOnTheScreen();
   });
 });

@@ -1,18 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-
-export async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
+import { openTab, pressButton, pressText, typeText } from '../support/steps';
 
 export async function submitCode({ email, code }) {
   await pressButton('Enter code');
-  await act(async () =>
-    fireEvent.changeText(screen.getByLabelText('E-mail'), email),
-  );
-  await act(async () =>
-    fireEvent.changeText(screen.getByLabelText('6-digit code'), code),
-  );
+  await typeText('E-mail', email);
+  await typeText('6-digit code', code);
   await pressButton('Sign in');
 }
 
@@ -22,12 +14,8 @@ export async function scanQr(payload) {
   await act(async () => fireEvent(scanner, 'scan', payload));
 }
 
-export async function openSettings() {
-  fireEvent.press(await screen.findByRole('tab', { name: /Settings/ }));
-}
-
 export async function confirmSignOut() {
-  await openSettings();
+  await openTab(/Settings/);
   await pressButton('Sign out');
   await pressButton(/Yes, sign out|Sign out anyway/);
   await screen.findByText('Scan QR');
@@ -35,7 +23,7 @@ export async function confirmSignOut() {
 
 /** Starts and ends on the activity list. */
 export async function logFifteenMinutes(activity) {
-  fireEvent.press(await screen.findByText(activity.title));
+  await pressText(activity.title);
   await pressButton('Log time');
   await pressButton('+15 min');
   await pressButton('Save 15 min');

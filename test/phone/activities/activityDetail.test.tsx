@@ -1,12 +1,15 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { renderSignedInApp, setOnline } from '../support/renderApp';
 import {
   createActivityFixture,
-  fillInput,
   openActivity,
+  renderSignedInApp,
+} from '../support/renderApp';
+import {
   pressText,
-  triggerSync,
-} from './activitySteps';
+  returnToForeground,
+  setOnline,
+  typeText,
+} from '../support/steps';
 
 function createTeamworkFixture() {
   const fixture = createActivityFixture({
@@ -96,7 +99,7 @@ test('queues a completion request with its note while offline', async () => {
   await setOnline(fixture, false);
 
   await pressText('Request completion');
-  await fillInput('Note (optional)', 'All done');
+  await typeText('Note (optional)', 'All done');
   await pressText('Send request');
 
   expect(await screen.findByText('Completion requested')).toBeVisible();
@@ -113,7 +116,7 @@ test('shows the reason when the work is sent back, and allows a new request', as
   await openActivity(fixture, fixture.leader);
   fixture.server.sendActivityBack(fixture.activity, 'Add a photo');
 
-  await triggerSync(fixture);
+  await returnToForeground(fixture);
 
   expect(await screen.findByText('Add a photo')).toBeVisible();
   expect(screen.getByText('Request completion')).toBeVisible();
@@ -136,7 +139,7 @@ test('becomes read-only when the user leaves the team', async () => {
   await openActivity(fixture);
   fixture.server.removeMember(fixture.team, fixture.worker);
 
-  await triggerSync(fixture);
+  await returnToForeground(fixture);
 
   expect(
     await screen.findByText(/^This activity is no longer assigned to you/),

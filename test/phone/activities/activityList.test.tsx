@@ -3,19 +3,19 @@ import { FlashList } from '@shopify/flash-list';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import {
+  createActivityFixture,
   createPhoneFixture,
+  openActivity,
   renderSignedInApp,
-  setOnline,
 } from '../support/renderApp';
 import {
-  createActivityFixture,
-  fillInput,
-  logDuration,
-  openActivity,
-  pressLabel,
+  pressButton,
   pressText,
-  triggerSync,
-} from './activitySteps';
+  returnToForeground,
+  setOnline,
+  typeText,
+} from '../support/steps';
+import { logDuration } from './steps';
 
 const SEARCH_LABEL = 'Search title or project';
 
@@ -53,7 +53,7 @@ test('Acceptance check 12: Search', async () => {
   await screen.findByText('20 unfinished');
   await setOnline(fixture, false);
 
-  await fillInput(SEARCH_LABEL, 'well');
+  await typeText(SEARCH_LABEL, 'well');
 
   await expectRows(['2026-03-01: 2', 'Repair WELL 4', 'Weigh infants']);
   expect(await screen.findByText('Weigh infants')).toBeVisible();
@@ -74,7 +74,7 @@ test.each([
   }
   await renderSignedInApp(fixture);
 
-  await fillInput(SEARCH_LABEL, searchText);
+  await typeText(SEARCH_LABEL, searchText);
 
   await expectRows(['2026-03-01: 1', title]);
 });
@@ -141,7 +141,7 @@ describe('with activities on several dates', () => {
 
   test('offers to clear filters that match nothing', async () => {
     await renderDates();
-    await fillInput(SEARCH_LABEL, 'bridge');
+    await typeText(SEARCH_LABEL, 'bridge');
 
     await pressText('Clear filters');
 
@@ -207,11 +207,11 @@ test('marks work that was sent back', async () => {
 test('marks an activity that has a draft', async () => {
   await openActivity(createActivityFixture());
   await pressText('New update');
-  await fillInput('What happened?', 'The apron is cracked');
-  await pressLabel('Close');
+  await typeText('What happened?', 'The apron is cracked');
+  await pressButton('Close');
   await screen.findByText('Continue your draft update');
 
-  await pressLabel('Back');
+  await pressButton('Back');
 
   expect(await screen.findByText('Draft')).toBeVisible();
 });
@@ -238,7 +238,7 @@ describe('the banner', () => {
     await setOnline(fixture, false);
     await logDuration({ minutes: '90' });
     await screen.findByText('Pending');
-    await pressLabel('Back');
+    await pressButton('Back');
     return fixture;
   }
 
@@ -288,7 +288,7 @@ describe('the banner', () => {
     const fixture = await logOffline();
     fixture.services.clock.setNow('1970-01-01T09:00:00');
 
-    await triggerSync(fixture);
+    await returnToForeground(fixture);
 
     expect(
       await screen.findByText('This phone’s clock looks wrong'),

@@ -1,16 +1,20 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { restartApp, setOnline } from '../support/renderApp';
+import { createFakeClock } from '../../fakes/fakeClock';
 import {
   createActivityFixture,
-  fillInput,
-  listStoredEntries,
-  logDuration,
+  killAndRestartApp,
   openActivity,
-  pressLabel,
+} from '../support/renderApp';
+import {
+  advanceClock,
+  pressButton,
   pressText,
-  submitTimeForm,
-  triggerSync,
-} from './activitySteps';
+  returnToForeground,
+  setOnline,
+  typeText,
+  waitForRowCount,
+} from '../support/steps';
+import { listStoredEntries, logDuration, submitTimeForm } from './steps';
 
 test('Acceptance check 5: Offline time entry', async () => {
   const fixture = createActivityFixture();
@@ -72,7 +76,7 @@ test('stores one entry after a double tap on Save', async () => {
   const fixture = createActivityFixture();
   await openActivity(fixture);
   await pressText('Log time');
-  await fillInput('Minutes', '45');
+  await typeText('Minutes', '45');
   const saveButton = screen.getByText('Save 45 min');
 
   fireEvent.press(saveButton);
@@ -135,7 +139,7 @@ test('adds the quick durations to the typed one and shows the total of the day',
   });
   await openActivity(fixture);
   await pressText('Log time');
-  await fillInput('Minutes', '60');
+  await typeText('Minutes', '60');
 
   await pressText('+30 min');
 
@@ -147,9 +151,9 @@ test('adds the quick durations to the typed one and shows the total of the day',
 test('keeps the typed note when the discard warning is cancelled', async () => {
   await openActivity(createActivityFixture());
   await pressText('Log time');
-  await fillInput('Note (optional)', 'Primed the pump');
+  await typeText('Note (optional)', 'Primed the pump');
 
-  await pressLabel('Close');
+  await pressButton('Close');
   await pressText('Cancel');
 
   expect(screen.getByDisplayValue('Primed the pump')).toBeVisible();
@@ -158,12 +162,67 @@ test('keeps the typed note when the discard warning is cancelled', async () => {
 test('leaves the form when the discard warning is confirmed', async () => {
   await openActivity(createActivityFixture());
   await pressText('Log time');
-  await fillInput('Minutes', '5');
+  await typeText('Minutes', '5');
 
-  await pressLabel('Close');
+  await pressButton('Close');
   await pressText('Discard');
 
   expect(await screen.findByText('Your timeline')).toBeVisible();
+});
+
+describe('a half-typed entry', () => {
+  async function killWhileTyping() {
+    const fixture = createActivityFixture();
+    await openActivity(fixture);
+    await pressText('Log time');
+    await typeText('Minutes', '45');
+    await typeText('Note (optional)', 'Primed the pump');
+    await advanceClock(fixture, 1000);
+    await waitForRowCount(fixture, 'drafts', 1);
+    await killAndRestartApp(fixture);
+    await pressText(fixture.activity.title);
+    await pressText('Continue your time entry');
+    await screen.findByLabelText('Minutes');
+    return fixture;
+  }
+
+  test('comes back after the app is killed', async () => {
+    await killWhileTyping();
+
+    expect(screen.getByDisplayValue('45')).toBeVisible();
+    expect(screen.getByDisplayValue('Primed the pump')).toBeVisible();
+  });
+
+  test('leaves no draft once it is saved', async () => {
+    const fixture = await killWhileTyping();
+
+    await pressText('Save 45 min');
+
+    await screen.findByText('Synced');
+    expect(await fixture.selectRows('select id from drafts')).toEqual([]);
+  });
+
+  test('leaves no draft once it is discarded', async () => {
+    const fixture = await killWhileTyping();
+
+    await pressButton('Close');
+    await pressText('Discard');
+
+    await waitForRowCount(fixture, 'drafts', 0);
+  });
+});
+
+test('accepts 11 March from a phone at UTC+13 while the server has 10 March', async () => {
+  const fixture = createActivityFixture({}, { now: '2026-03-11T01:00:00' });
+  fixture.server.clock = createFakeClock('2026-03-10T12:00:00Z');
+  await openActivity(fixture);
+
+  await logDuration({ minutes: '90' });
+
+  await screen.findByText('Synced');
+  expect(listStoredEntries(fixture)).toEqual([
+    { date: '2026-03-11', minutes: 90 },
+  ]);
 });
 
 test('keeps an offline entry over a restart', async () => {
@@ -173,7 +232,7 @@ test('keeps an offline entry over a restart', async () => {
   await logDuration({ minutes: '90' });
   await screen.findByText('Pending');
 
-  await restartApp(fixture);
+  await killAndRestartApp(fixture);
 
   expect(await screen.findByText('1 unsynced')).toBeVisible();
 });
@@ -211,8 +270,8 @@ describe('an entry dated 20 March when the server has 10 March', () => {
   test('is replaced by its correction', async () => {
     const fixture = await logRejectedEntry();
     fixture.services.clock.setNow('2026-03-10T09:00:00');
-    await triggerSync(fixture);
-    await pressLabel('Back');
+    await returnToForeground(fixture);
+    await pressButton('Back');
     await pressText('1 item could not be sent');
     await pressText('Correct');
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { renderSignedInApp } from '../support/renderApp';
-import { createActivityFixture, pressLabel, pressText } from './activitySteps';
+import { createActivityFixture, renderSignedInApp } from '../support/renderApp';
+import { pressButton, pressText } from '../support/steps';
 
 async function openProgress(fixture) {
   await renderSignedInApp(fixture);
@@ -96,7 +96,7 @@ describe('the user’s own time', () => {
     await pressText('My time entries');
     expect(await screen.findByText('3 h 30 min')).toBeVisible();
 
-    await pressLabel('Previous month');
+    await pressButton('Previous month');
 
     expect(await screen.findByText(/^Saturday,? 28 February$/)).toBeVisible();
   });

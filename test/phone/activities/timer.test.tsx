@@ -1,13 +1,16 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { advanceClock, restartApp, setOnline } from '../support/renderApp';
 import {
   createActivityFixture,
-  listStoredEntries,
-  MINUTE_MS,
+  killAndRestartApp,
   openActivity,
-  pressLabel,
+} from '../support/renderApp';
+import {
+  advanceClock,
+  pressButton,
   pressText,
-} from './activitySteps';
+  setOnline,
+} from '../support/steps';
+import { listStoredEntries, MINUTE_MS } from './steps';
 
 async function runTimer(fixture, minutes) {
   await openActivity(fixture);
@@ -40,7 +43,7 @@ test('keeps running over a restart', async () => {
   const fixture = createActivityFixture();
   await runTimer(fixture, 84);
 
-  await restartApp(fixture);
+  await killAndRestartApp(fixture);
 
   expect(await screen.findByText('1:24:00')).toBeVisible();
 });
@@ -65,9 +68,9 @@ test('keeps the stopped time when the user backs out of Log time', async () => {
   await pressText('Stop');
   await screen.findByText('Save 1 h 24 min');
 
-  await pressLabel('Close');
+  await pressButton('Close');
   await advanceClock(fixture, 60 * MINUTE_MS);
-  await restartApp(fixture);
+  await killAndRestartApp(fixture);
   await pressText('Log it');
 
   expect(await screen.findByText('Save 1 h 24 min')).toBeVisible();
@@ -106,7 +109,7 @@ test('asks to log the running timer before another activity starts', async () =>
   const fixture = createActivityFixture();
   fixture.server.addActivity(fixture.team, { title: 'Dig terraces' });
   await runTimer(fixture, 20);
-  await pressLabel('Back');
+  await pressButton('Back');
   await pressText('Dig terraces');
 
   await pressText('Start');

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import { pressButton } from '../support/steps';
 import {
   createReportingFixture,
   MEGABYTE,
   openForm,
-  pressButton,
   setPickedFiles,
   takePhoto,
 } from './steps';

@@ -1,17 +1,19 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { setOnline } from '../support/renderApp';
+import { openActivity, recreateScreens } from '../support/renderApp';
+import {
+  pressButton,
+  pressText,
+  setOnline,
+  typeText,
+  waitForRowCount,
+} from '../support/steps';
 import {
   createReportingFixture,
   DECLARATION,
-  killAndRestartApp,
-  openActivity,
+  killAndReopenActivity,
   openForm,
-  pressButton,
-  pressText,
   submitForm,
   takePhoto,
-  typeText,
-  waitForRowCount,
 } from './steps';
 
 async function saveText(fixture) {
@@ -143,11 +145,31 @@ describe('the draft of an update', () => {
     await pressButton('Photo');
     await waitFor(() => expect(pickFiles).toHaveBeenCalled());
 
-    await killAndRestartApp(fixture);
+    await killAndReopenActivity(fixture);
     await pressButton('New update');
 
     expect(await screen.findByDisplayValue('The pump works')).toBeOnTheScreen();
     expect(screen.getByText('1 of 10')).toBeOnTheScreen();
+  });
+
+  it('receives the photo when Android destroys the screens behind the camera', async () => {
+    const fixture = await openForm(createReportingFixture(), 'New update');
+    const { files, mediaPicker } = fixture.services;
+    let finishCapture;
+    mediaPicker.pickFiles = () =>
+      new Promise(resolve => {
+        finishCapture = resolve;
+      });
+    await pressButton('Photo');
+    await waitFor(() => expect(finishCapture).toBeDefined());
+
+    await recreateScreens(fixture);
+    finishCapture([files.createPickedFile()]);
+    await waitForRowCount(fixture, 'drafts', 1);
+    await pressText(fixture.activity.title);
+    await pressButton('New update');
+
+    expect(await screen.findByText('1 of 10')).toBeOnTheScreen();
   });
 
   it('is deleted with its file when the form is emptied', async () => {

@@ -1,12 +1,8 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { screen, waitFor } from '@testing-library/react-native';
-import { setOnline } from '../support/renderApp';
-import {
-  createReportingFixture,
-  openActivity,
-  pressButton,
-  pressText,
-} from './steps';
+import { openActivity } from '../support/renderApp';
+import { pressButton, pressText, setOnline } from '../support/steps';
+import { createReportingFixture } from './steps';
 
 /** Opens, as the leader, a worker's update whose files are on the server only. */
 async function openTeammateUpdate(mimesByName) {

@@ -1,16 +1,18 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { advanceClock } from '../support/renderApp';
+import {
+  advanceClock,
+  pressButton,
+  pressText,
+  typeText,
+  waitForRowCount,
+} from '../support/steps';
 import {
   createField,
   createReportingFixture,
   HOUSEHOLDS_FIELD,
-  killAndRestartApp,
+  killAndReopenActivity,
   openForm,
-  pressButton,
-  pressText,
   submitForm,
-  typeText,
-  waitForRowCount,
 } from './steps';
 
 const FRENCH_FIELD = {
@@ -196,7 +198,7 @@ describe('the draft of a result', () => {
       1,
     );
 
-    await killAndRestartApp(fixture);
+    await killAndReopenActivity(fixture);
     await pressButton('Fill result');
 
     expect(await screen.findByText('5 of 5 answered')).toBeOnTheScreen();

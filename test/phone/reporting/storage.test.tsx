@@ -1,15 +1,17 @@
 import { screen } from '@testing-library/react-native';
-import { setOnline } from '../support/renderApp';
+import {
+  pressButton,
+  pressText,
+  setOnline,
+  waitForRowCount,
+} from '../support/steps';
 import {
   createReportingFixture,
   leaveForTab,
   openForm,
-  pressButton,
-  pressText,
   setPickedFiles,
   submitForm,
   takePhoto,
-  waitForRowCount,
 } from './steps';
 
 async function attachPhoto(fixture, text) {

@@ -1,20 +1,21 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { renderSignedInApp } from '../support/renderApp';
 import {
   advanceClock,
-  renderSignedInApp,
+  openTab,
+  pressButton,
+  pressText,
   setOnline,
-} from '../support/renderApp';
+  typeText,
+  waitForRowCount,
+} from '../support/steps';
 import {
   createReportingFixture,
   leaveForTab,
   openForm,
-  pressButton,
-  pressText,
   queueUpdate,
   setPickedFiles,
   submitForm,
-  typeText,
-  waitForRowCount,
 } from './steps';
 
 /** Answers the next push with a per-item refusal. */
@@ -115,7 +116,7 @@ describe('the state of Sync center', () => {
     const fixture = createReportingFixture();
     await renderSignedInApp(fixture);
     await act(async () => fixture.services.network.setState({ isWifi: false }));
-    fireEvent.press(await screen.findByRole('tab', { name: /Settings/ }));
+    await openTab(/Settings/);
     fireEvent(
       await screen.findByLabelText('Videos on Wi-Fi only'),
       'valueChange',

@@ -9,3 +9,6 @@ jest.mock(
 );
 
 configure({ asyncUtilTimeout: 15_000 });
+
+// React captures a stack for every element, and Jest's limit of 100 frames makes that slow.
+Error.stackTraceLimit = 10;

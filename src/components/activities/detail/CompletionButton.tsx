@@ -17,7 +17,7 @@ export function CompletionButton({ activityId, style }: CompletionButtonProps) {
   const showToast = useToast();
   const [isOpen, setIsOpen] = useState(false);
   const [note, setNote] = useState('');
-  const { runAction, isPending } = useUserAction(
+  const { runAction, isPending, isError } = useUserAction(
     requestCompletion,
     isStored => {
       setIsOpen(false);
@@ -40,6 +40,7 @@ export function CompletionButton({ activityId, style }: CompletionButtonProps) {
           message={t('activities.completion.message')}
           confirmLabel={t('activities.completion.send')}
           isLoading={isPending}
+          hasSaveFailed={isError}
           onConfirm={() => runAction({ activityId, note })}
           onDismiss={() => setIsOpen(false)}
         >

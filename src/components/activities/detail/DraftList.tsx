@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { FORM_ROUTES } from '../../../hooks/formRoutes';
 import { useActivityDrafts } from '../../../hooks/useActivityTimeline';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { ListCard } from '../../ui/Card';
@@ -24,10 +25,10 @@ export function DraftList({ activityId }: DraftListProps) {
             title={t(`activities.detail.draft.${type}`)}
             subtitle={formatTimestamp(updatedAt)}
             onPress={() =>
-              navigation.navigate(
-                type === 'update' ? 'NewUpdate' : 'ResultForm',
-                { activityId, draftId: id },
-              )
+              navigation.navigate(FORM_ROUTES[type], {
+                activityId,
+                draftId: id,
+              })
             }
           />
         ))}

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { formatDurationFields } from '../../../hooks/timeFormSchema';
 import { useFormatters } from '../../../hooks/useFormatters';
 import type { TimeFormState } from '../../../hooks/useTimeForm';
 import { createStyleHook } from '../../../theme/createStyleHook';
+import { formatDurationFields } from '../../../usecases/openTimeDraft';
 import { Card } from '../../ui/Card';
 import { Chip } from '../../ui/Chip';
 import { FieldError } from '../../ui/Field';

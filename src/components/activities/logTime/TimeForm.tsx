@@ -1,23 +1,22 @@
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
-import type {
-  TimeFormError,
-  TimeFormValues,
-} from '../../../hooks/timeFormSchema';
+import type { TimeFormError } from '../../../hooks/timeFormSchema';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { useTimeForm, type TimeFormTarget } from '../../../hooks/useTimeForm';
+import { useTimeForm } from '../../../hooks/useTimeForm';
 import { useToday } from '../../../hooks/useToday';
 import type { Activity } from '../../../repositories/activityRepository';
+import type { Draft, TimeContent } from '../../../repositories/draftRepository';
 import { createStyleHook } from '../../../theme/createStyleHook';
+import type { TimeFormTarget } from '../../../usecases/openTimeDraft';
 import type { TimerSegment } from '../../../usecases/timerSegment';
 import { IconCaption } from '../../forms/IconCaption';
+import { LeaveWarning } from '../../forms/LeaveWarning';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { Screen, ScrollContent } from '../../ui/Screen';
 import { TopBar } from '../../ui/TopBar';
 import { NoteField } from '../NoteField';
-import { DiscardWarning } from './DiscardWarning';
 import { DurationCard } from './DurationCard';
 import { EntryDateField } from './EntryDateField';
 import { TimerNotice } from './TimerNotice';
@@ -25,14 +24,14 @@ import { TimerNotice } from './TimerNotice';
 interface TimeFormProps {
   activity: Activity;
   target: TimeFormTarget;
-  initialValues: TimeFormValues;
+  draft: Draft<TimeContent>;
   onNextSegment: (segment: TimerSegment) => void;
 }
 
 export function TimeForm({
   activity,
   target,
-  initialValues,
+  draft,
   onNextSegment,
 }: TimeFormProps) {
   const { t } = useTranslation();
@@ -40,8 +39,10 @@ export function TimeForm({
   const styles = useStyles();
   const today = useToday();
   const scrollRef = useRef<ScrollView>(null);
-  const form = useTimeForm(target, initialValues, onNextSegment);
+  const form = useTimeForm(target, draft, onNextSegment);
   const { values, errors, totalMinutes, loggedMinutesOnDate } = form;
+  // Sync center lists such a draft and can discard it, so viewing it must not.
+  const isDraftBlocked = activity.isReadOnly && draft.updatedAt !== null;
   const firstError = errors.date ?? errors.minutes;
   useEffect(() => {
     if (firstError) {
@@ -111,7 +112,13 @@ export function TimeForm({
           />
         ) : null}
       </ScrollContent>
-      <DiscardWarning hasUnsavedEdits={form.hasUnsavedEdits} />
+      <LeaveWarning
+        isEnabled={form.hasUnsavedEdits && !isDraftBlocked}
+        title={t('activities.logTime.discard.title')}
+        message={t('activities.logTime.discard.message')}
+        confirmLabel={t('activities.logTime.discard.confirm')}
+        onLeave={form.discardDraft}
+      />
     </Screen>
   );
 }

@@ -18,7 +18,10 @@ export function TimerNotice({ onDiscarded }: TimerNoticeProps) {
   const { formatTime, formatTimestamp } = useFormatters();
   const timer = useTimer();
   const [isConfirming, setIsConfirming] = useState(false);
-  const { runAction, isPending } = useUserAction(discardTimer, onDiscarded);
+  const { runAction, isPending, isError } = useUserAction(
+    discardTimer,
+    onDiscarded,
+  );
   if (!timer?.stoppedAt) {
     return null;
   }
@@ -48,6 +51,7 @@ export function TimerNotice({ onDiscarded }: TimerNoticeProps) {
           message={t('activities.timer.discard.message', { period })}
           confirmLabel={t('activities.logTime.discard.confirm')}
           isLoading={isPending}
+          hasSaveFailed={isError}
           onConfirm={runAction}
           onDismiss={() => setIsConfirming(false)}
         />
