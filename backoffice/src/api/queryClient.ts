@@ -18,3 +18,19 @@ export function createQueryClient(): QueryClient {
   });
   return queryClient;
 }
+
+/**
+ * Invalidation alone would cancel a pending refetch, so on a slow link frequent changes would let
+ * none finish, and it would reuse a pending first load, whose answer may predate the change.
+ */
+export async function refreshAfterPendingRequests(queryClient: QueryClient) {
+  await queryClient.refetchQueries(
+    { fetchStatus: 'fetching' },
+    { cancelRefetch: false },
+  );
+  // A hidden tab only marks its queries as stale; they are refetched when it becomes visible.
+  await queryClient.invalidateQueries(
+    { refetchType: document.hidden ? 'none' : 'active' },
+    { cancelRefetch: false },
+  );
+}

@@ -1,18 +1,15 @@
 import { useThrottledCallback } from '@mantine/hooks';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { refreshAfterPendingRequests } from '../api/queryClient';
 
 const MIN_REFRESH_INTERVAL_MS = 3_000;
 
 /** Refetches what is on screen when the server reports a change. Forms hold their own values, so they are unaffected. */
 export function useLiveRefresh(isEnabled: boolean) {
   const queryClient = useQueryClient();
-  // A hidden tab only marks its queries as stale; they are refetched when it becomes visible.
   const refreshQueries = useThrottledCallback(
-    () =>
-      void queryClient.invalidateQueries({
-        refetchType: document.hidden ? 'none' : 'active',
-      }),
+    () => void refreshAfterPendingRequests(queryClient),
     MIN_REFRESH_INTERVAL_MS,
   );
 

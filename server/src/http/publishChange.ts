@@ -4,7 +4,8 @@ import type { Actor } from '../modules/auth/sessionService';
 
 /**
  * Announces a successful write to open phones and back-offices. A route that checks an API key
- * itself has no actor, and names its organisation in `response.locals.orgId`.
+ * itself has no actor, and names its organisation in `response.locals.orgId`. A POST that only
+ * reads sets `response.locals.isReadOnly`, or a page that repeats it on every change would never stop.
  */
 export function publishChange(
   { changePublisher }: AppContext,
@@ -22,6 +23,7 @@ export function publishChange(
   if (
     !orgId ||
     !isWrite ||
+    response.locals.isReadOnly ||
     isPartialUpload ||
     response.statusCode >= 400 ||
     request.path.startsWith('/auth/')

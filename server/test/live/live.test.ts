@@ -83,6 +83,17 @@ describe('live messages', () => {
     expect(listeners).toEqual([[[]], [[]], []]);
   });
 
+  it('sends nothing after the check for unsynced phones', async () => {
+    const { coordinator, phone, activity } = await createPhoneFixture(server);
+    const messages = await connectPhone(phone);
+    await coordinator.client
+      .post('/admin/monitor/unsynced-phones')
+      .send({ activityIds: [activity.id] })
+      .expect(200);
+    await waitForDelivery();
+    expect(messages).toEqual([]);
+  });
+
   it('sends nothing after a read or a refused write', async () => {
     const { coordinator, phone } = await createPhoneFixture(server);
     const messages = await connectPhone(phone);

@@ -47,6 +47,10 @@ export const warningRoutes = [
       body: unsyncedPhoneQuerySchema,
       response: z.object({ people: z.array(unsyncedPersonSchema) }),
     },
-    ({ context, actor, body }) => listUnsyncedPeople(context, actor, body),
+    ({ context, actor, body, response }) => {
+      // The method is POST only because `activityIds` can exceed the length of a URL.
+      response.locals.isReadOnly = true;
+      return listUnsyncedPeople(context, actor, body);
+    },
   ),
 ];
