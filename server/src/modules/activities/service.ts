@@ -54,7 +54,11 @@ async function requireActivity(executor: Executor, actor: Actor, id: string) {
   );
 }
 
-async function lockActivity(executor: Executor, actor: Actor, id: string) {
+export async function lockActivity(
+  executor: Executor,
+  actor: Actor,
+  id: string,
+) {
   const [activity] = await lockActivities(executor, actor.orgId, [id]);
   return requireFound(activity, 'Activity');
 }

@@ -7,6 +7,7 @@ import {
 } from '@waypost/domain';
 import type { AppContext } from '../../context';
 import { ApiError, createFieldError, requireFound } from '../../errors';
+import { lockActivity } from '../activities/service';
 import { insertAuditLogs } from '../audit/repository';
 import type { Actor } from '../auth/sessionService';
 import type { NewTimeEntry, VoidRequest } from './actionSchemas';
@@ -18,7 +19,7 @@ import {
   markRecordVoid,
   sumMinutesOnDate,
 } from './recordRepository';
-import { applyStatusChange, lockActivity } from './statusService';
+import { applyStatusChange } from './statusService';
 
 const TIME_ENTRY_ERRORS: Record<
   TimeEntryError,

@@ -1,7 +1,8 @@
 import { isActionAllowed, STATUS_TRANSITIONS } from '@waypost/domain';
 import type { AppContext } from '../../context';
 import type { Executor } from '../../database/connection';
-import { ApiError, requireFound } from '../../errors';
+import { ApiError } from '../../errors';
+import { lockActivity } from '../activities/service';
 import {
   lockActivities,
   updateActivities,
@@ -15,15 +16,6 @@ interface StatusChange {
   action: 'start' | 'complete' | 'reopen' | 'reject_completion';
   /** Only `reject_completion` has one. */
   reason?: string;
-}
-
-export async function lockActivity(
-  transaction: Executor,
-  actor: Actor,
-  id: string,
-) {
-  const [activity] = await lockActivities(transaction, actor.orgId, [id]);
-  return requireFound(activity, 'Activity');
 }
 
 /** Changes and audits those of `activities` whose status allows it, and returns their count. */
