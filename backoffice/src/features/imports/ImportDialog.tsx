@@ -37,7 +37,12 @@ export function ImportDialog({ kind, projectId, onClose }: ImportDialogProps) {
       size="56rem"
       onClose={requestClose}
     >
-      <Stepper active={IMPORT_STEPS.indexOf(step)} size="xs" mb="xl">
+      <Stepper
+        active={IMPORT_STEPS.indexOf(step)}
+        size="xs"
+        classNames={{ stepCompletedIcon: classes.completedIcon }}
+        mb="xl"
+      >
         {IMPORT_STEPS.filter(name => name !== 'done').map(name => (
           <Stepper.Step
             key={name}

@@ -2,6 +2,10 @@
   outline: none;
 }
 
+.completedIcon {
+  color: var(--color-onPrimary);
+}
+
 .dropArea {
   padding: var(--mantine-spacing-xl);
   border: var(--border);
