@@ -80,6 +80,7 @@ export const activities = pgTable(
       sql`${table.status} = 'draft' or ${table.teamId} is not null`,
     ),
     index('activities_team_index').on(table.teamId, table.updatedAt),
+    index('activities_team_page_index').on(table.teamId, table.id),
     index('activities_project_index').on(table.projectId, table.startDate),
     index('activities_start_date_index').on(
       table.orgId,

@@ -15,14 +15,23 @@ export const STREAMS = [
 
 export type Stream = (typeof STREAMS)[number];
 
-const VOID_COLUMNS = 'voided_at as "voidedAt", void_reason as "voidReason"';
+/** PostgreSQL writes the ISO text several times faster than Node parses and serialises a `Date`. */
+function formatTimestamp(column: string): string {
+  return `to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+}
+
+const VOID_COLUMNS = `${formatTimestamp('voided_at')} as "voidedAt", void_reason as "voidReason"`;
+
+/** The first condition lets an index start at the last id sent. */
+const FOLLOWS_LAST_ID = `id >= coalesce($3::uuid, '00000000-0000-0000-0000-000000000000') and id is distinct from $3`;
 
 // In each statement $1 is the user, $2 is `since`, $3 is the last id sent and $4 is the row limit.
 
 /** The user's own records on any activity, and their teammates' on the activities that they lead. */
 function defineRecordStream(table: string, columns: string) {
   return defineStatement(`
-    select id, activity_id as "activityId", user_id as "userId", created_at as "createdAt", ${columns}
+    select id, activity_id as "activityId", user_id as "userId",
+      ${formatTimestamp('created_at')} as "createdAt", ${columns}
     from (
       select * from ${table} where user_id = $1 and updated_at >= $2
       union all
@@ -30,7 +39,7 @@ function defineRecordStream(table: string, columns: string) {
       where activity.leader_id = $1 and record.user_id <> $1
         and record.updated_at >= case when activity.changed_at >= $2 then '-infinity' else $2 end
     ) record
-    where $3::uuid is null or id > $3 order by id limit $4
+    where ${FOLLOWS_LAST_ID} order by id limit $4
   `);
 }
 
@@ -40,11 +49,13 @@ const SELECT_BY_STREAM = {
     select id, project_id as "projectId", team_id as "teamId", template_id as "templateId", title, description,
       location_name as "locationName", lat, lng, start_date::text as "startDate",
       planned_hours::float8 as "plannedHours", status, send_back_reason as "sendBackReason",
-      released_at as "releasedAt", completed_at as "completedAt", updated_at as "updatedAt"
+      ${formatTimestamp('released_at')} as "releasedAt",
+      ${formatTimestamp('completed_at')} as "completedAt",
+      ${formatTimestamp('updated_at')} as "updatedAt"
     from (
       select activity.* from ${CURRENT_TEAMS} team cross join lateral (
         select * from activities
-        where team_id = team.id and status <> 'draft' and ($3::uuid is null or id > $3)
+        where team_id = team.id and status <> 'draft' and ${FOLLOWS_LAST_ID}
           and updated_at >= case when team.changed_at >= $2 then '-infinity' else $2 end
         order by id limit $4
       ) activity
@@ -80,7 +91,7 @@ const SELECT_BY_STREAM = {
       select id, logged_minutes
       from ${VISIBLE_ACTIVITIES} activity join activity_totals totals on totals.activity_id = activity.id
       where last_report_at is not null and greatest(changed_at, totals.updated_at) >= $2
-        and ($3::uuid is null or id > $3)
+        and ${FOLLOWS_LAST_ID}
       order by id limit $4
     ) page
     order by id

@@ -34,9 +34,9 @@ const activitySchema = z
     plannedHours: z.number().nullable(),
     status: z.enum(ACTIVITY_STATUSES),
     sendBackReason: z.string().nullable(),
-    releasedAt: timestampSchema.nullable(),
-    completedAt: timestampSchema.nullable(),
-    updatedAt: timestampSchema,
+    releasedAt: z.iso.datetime().nullable(),
+    completedAt: z.iso.datetime().nullable(),
+    updatedAt: z.iso.datetime(),
   })
   .meta({ id: 'PulledActivity' });
 
@@ -44,10 +44,10 @@ const recordSchema = z.object({
   id: z.string(),
   activityId: z.string(),
   userId: z.string(),
-  createdAt: timestampSchema,
+  createdAt: z.iso.datetime(),
 });
 const voidableRecordSchema = recordSchema.extend({
-  voidedAt: timestampSchema.nullable(),
+  voidedAt: z.iso.datetime().nullable(),
   voidReason: z.string().nullable(),
 });
 

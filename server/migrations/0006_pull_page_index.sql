@@ -1,0 +1,1 @@
+CREATE INDEX "activities_team_page_index" ON "activities" USING btree ("team_id","id");

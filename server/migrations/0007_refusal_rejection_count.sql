@@ -1,0 +1,1 @@
+ALTER TABLE "record_refusals" ADD COLUMN "rejection_count" integer DEFAULT 0 NOT NULL;
