@@ -79,7 +79,7 @@ test('the project page lists the activities of the chosen week', async ({
     startDate: '2026-03-10',
   });
   await page.goto(`/projects/${team.projectId}`);
-  await page.getByRole('button', { name: 'Week of Mar 2' }).click();
+  await page.getByRole('button', { name: 'Week of 2 Mar' }).click();
   await expect(page.getByRole('link', { name: 'Dig pit' })).toBeVisible();
   await expect(page.getByRole('link', { name: 'Test water' })).toBeHidden();
 });

@@ -1,5 +1,5 @@
 import { Avatar } from '@mantine/core';
-import { spacing } from '@waypost/design-tokens';
+import { getAvatarTone, getInitials, spacing } from '@waypost/design-tokens';
 
 const AVATAR_SIZES = { sm: spacing.xl, md: spacing.xxl, lg: spacing.xxxl };
 
@@ -11,12 +11,8 @@ interface UserAvatarProps {
 /** Decorative: show the name beside it. */
 export function UserAvatar({ name, size = 'md' }: UserAvatarProps) {
   return (
-    <Avatar
-      name={name}
-      color="initials"
-      allowedInitialsColors={['info', 'review', 'success', 'warning']}
-      size={AVATAR_SIZES[size]}
-      aria-hidden
-    />
+    <Avatar color={getAvatarTone(name)} size={AVATAR_SIZES[size]} aria-hidden>
+      {getInitials(name)}
+    </Avatar>
   );
 }

@@ -1,5 +1,6 @@
 import { resolveLocale } from '@waypost/domain';
 import { createInstance, type BackendModule } from 'i18next';
+import { resolveLanguageTag } from './languageTag';
 
 const catalogueLoaders = import.meta.glob<{ default: object }>(
   './locales/*/index.ts',
@@ -29,5 +30,14 @@ export async function createI18n() {
     fallbackLng: false,
     interpolation: { escapeValue: false },
   });
+  // The built-in format knows only the language, and the region decides the separators and digits.
+  i18n.services.formatter?.addCached(
+    'number',
+    (language = i18n.language, options) =>
+      new Intl.NumberFormat(
+        resolveLanguageTag(language, navigator.languages),
+        options,
+      ).format,
+  );
   return i18n;
 }

@@ -11,11 +11,11 @@ const DAY_MS = 24 * HOUR_MS;
 const MAX_RELATIVE_AGE_MS = 3 * DAY_MS;
 
 /** Timestamps are ISO strings, shown in the browser's time zone. */
-export function createFormatters(locale: string, getNow: () => Date) {
-  const numberFormat = new Intl.NumberFormat(locale, {
+export function createFormatters(languageTag: string, getNow: () => Date) {
+  const numberFormat = new Intl.NumberFormat(languageTag, {
     maximumFractionDigits: 2,
   });
-  const relativeFormat = new Intl.RelativeTimeFormat(locale, {
+  const relativeFormat = new Intl.RelativeTimeFormat(languageTag, {
     numeric: 'auto',
     style: 'short',
   });
@@ -23,7 +23,7 @@ export function createFormatters(locale: string, getNow: () => Date) {
   /** The year is left out when it is the current one. */
   function formatDate(date: CalendarDate) {
     const isCurrentYear = date.startsWith(String(getNow().getFullYear()));
-    return formatCalendarDate(date, locale, {
+    return formatCalendarDate(date, languageTag, {
       day: 'numeric',
       month: 'short',
       year: isCurrentYear ? undefined : 'numeric',
@@ -54,18 +54,23 @@ export function createFormatters(locale: string, getNow: () => Date) {
     formatDate,
     formatRelativeTime,
     formatFullDate: (date: CalendarDate) =>
-      formatCalendarDate(date, locale, { dateStyle: 'medium' }),
+      formatCalendarDate(date, languageTag, { dateStyle: 'medium' }),
     formatDateTime: (timestamp: string) =>
-      new Date(timestamp).toLocaleString(locale, {
+      new Date(timestamp).toLocaleString(languageTag, {
         dateStyle: 'medium',
         timeStyle: 'short',
       }),
     formatTime: (timestamp: string) =>
-      new Date(timestamp).toLocaleTimeString(locale, { timeStyle: 'short' }),
+      new Date(timestamp).toLocaleTimeString(languageTag, {
+        timeStyle: 'short',
+      }),
     formatNumber: (value: number) => numberFormat.format(value),
     /** `percent` is 0 to 100. Rounding down keeps 100% for finished work. */
     formatPercent: (percent: number) =>
-      (Math.floor(percent) / 100).toLocaleString(locale, { style: 'percent' }),
-    formatList: (items: string[]) => new Intl.ListFormat(locale).format(items),
+      (Math.floor(percent) / 100).toLocaleString(languageTag, {
+        style: 'percent',
+      }),
+    formatList: (items: string[]) =>
+      new Intl.ListFormat(languageTag).format(items),
   };
 }

@@ -23,6 +23,16 @@ body {
   box-shadow: 0 0 0 1px var(--input-bd);
 }
 
+/* Typed text takes its own direction. Mantine would put `dir="auto"` on the wrapper, which has no text. */
+.mantine-TextInput-input,
+.mantine-Textarea-input {
+  unicode-bidi: plaintext;
+}
+
+.mantine-Textarea-input {
+  text-align: start;
+}
+
 .mantine-Checkbox-input:not(:checked, [data-indeterminate]) {
   border-color: var(--color-inputOutline);
 }
@@ -76,6 +86,7 @@ body {
 }
 
 .mantine-Tabs-tab {
+  color: var(--color-textMuted);
   padding-block: var(--mantine-spacing-md);
   font-weight: 600;
 }

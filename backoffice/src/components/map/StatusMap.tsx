@@ -2,6 +2,7 @@ import { spacing } from '@waypost/design-tokens';
 import * as leaflet from 'leaflet';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useFormatters } from '../../hooks/useFormatters';
 import type { MapPoint } from './clusterIndex';
 import { drawStatusMarkers } from './drawStatusMarkers';
 import classes from './map.module.css';
@@ -24,7 +25,8 @@ export function StatusMap({
   onActivityOpen,
   onBoundsChange,
 }: StatusMapProps) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
+  const { languageTag } = useFormatters();
   const { containerRef, map, focusZoom } = useLeafletMap();
   const openActivity = useEffectEvent(onActivityOpen);
 
@@ -56,10 +58,10 @@ export function StatusMap({
     }
     return drawStatusMarkers(map, points, {
       t,
-      language: i18n.language,
+      languageTag,
       openActivity: activityId => openActivity(activityId),
     });
-  }, [map, points, t, i18n.language]);
+  }, [map, points, t, languageTag]);
 
   return (
     <div

@@ -23,7 +23,7 @@ const SAME_POSITION_DEGREES = 0.0001;
 
 interface MarkerOptions {
   t: TFunction;
-  language: string;
+  languageTag: string;
   openActivity: (activityId: string) => void;
 }
 
@@ -31,11 +31,11 @@ interface MarkerOptions {
 export function drawStatusMarkers(
   map: leaflet.Map,
   points: MapPoint[],
-  { t, language, openActivity }: MarkerOptions,
+  { t, languageTag, openActivity }: MarkerOptions,
 ) {
   const index = createClusterIndex(points);
   const layer = leaflet.layerGroup().addTo(map);
-  const countFormat = new Intl.NumberFormat(language, {
+  const countFormat = new Intl.NumberFormat(languageTag, {
     notation: 'compact',
   });
 

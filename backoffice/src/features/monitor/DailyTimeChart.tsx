@@ -11,11 +11,11 @@ interface DailyTimeChartProps {
 }
 
 export function DailyTimeChart({ days }: DailyTimeChartProps) {
-  const { t, i18n } = useTranslation();
-  const { formatHours, formatNumber } = useFormatters();
+  const { t } = useTranslation();
+  const { formatHours, formatNumber, languageTag } = useFormatters();
   const isRightToLeft = useDirection().dir === 'rtl';
   const data = days.map(({ date, minutes }) => ({
-    day: formatCalendarDate(date, i18n.language, {
+    day: formatCalendarDate(date, languageTag, {
       day: 'numeric',
       month: 'short',
     }),

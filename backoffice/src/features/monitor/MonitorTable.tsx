@@ -51,13 +51,14 @@ export function MonitorTable({ monitor, query }: MonitorTableProps) {
   }>();
 
   function renderActions({ id, title, status }: Activity) {
-    const requestCompletion = () => setCompletion({ activityIds: [id], title });
+    const openCompleteDialog = () =>
+      setCompletion({ activityIds: [id], title });
     if (status === 'completion_requested' && hasRoomForButton) {
       return (
         <Button
           size="xs"
           leftSection={<Icon path={mdiCheck} size="sm" />}
-          onClick={requestCompletion}
+          onClick={openCompleteDialog}
         >
           {t('monitor.complete.action')}
         </Button>
@@ -69,7 +70,7 @@ export function MonitorTable({ monitor, query }: MonitorTableProps) {
           {t('monitor.review.open')}
         </Menu.Item>
         {isActionAllowed(status, 'complete') && (
-          <Menu.Item onClick={requestCompletion}>
+          <Menu.Item onClick={openCompleteDialog}>
             {t('monitor.complete.action')}
           </Menu.Item>
         )}

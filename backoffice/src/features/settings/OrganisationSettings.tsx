@@ -96,7 +96,6 @@ function OrganisationForm({ organisation }: { organisation: Organisation }) {
           <TextInput
             label={t('settings.general.name')}
             withAsterisk
-            dir="auto"
             {...form.getInputProps('name')}
           />
           <OptionSelect

@@ -86,7 +86,6 @@ export function TeamDialog({
           label={t('teams.teamName')}
           withAsterisk
           data-autofocus
-          dir="auto"
           {...form.getInputProps('name')}
         />
         <ProjectSelect

@@ -68,7 +68,6 @@ export function UserDialog({ user, onClose }: UserDialogProps) {
         label={t('teams.user.name')}
         withAsterisk
         data-autofocus
-        dir="auto"
         {...form.getInputProps('displayName')}
       />
       <TextInput

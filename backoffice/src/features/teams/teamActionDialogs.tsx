@@ -47,7 +47,6 @@ export function CopyTeamDialog({ team, onClose }: TeamActionProps) {
       <TextInput
         label={t('teams.teamName')}
         withAsterisk
-        dir="auto"
         {...form.getInputProps('name')}
       />
     </FormDialog>

@@ -116,14 +116,12 @@ export function EnterTimeDialog({ activity, onClose }: EnterTimeDialogProps) {
       </SimpleGrid>
       <TextInput
         label={t('monitor.enterTime.note')}
-        dir="auto"
         {...form.getInputProps('note')}
       />
       <TextInput
         label={t('monitor.reason')}
         description={t('monitor.enterTime.reasonHint')}
         withAsterisk
-        dir="auto"
         {...form.getInputProps('reason')}
       />
     </FormDialog>

@@ -31,7 +31,6 @@ export function ReasonDialog({ action, ...dialogProps }: ReasonDialogProps) {
         withAsterisk
         autosize
         minRows={3}
-        dir="auto"
         data-autofocus
         {...form.getInputProps('reason')}
       />

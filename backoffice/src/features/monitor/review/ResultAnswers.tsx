@@ -23,7 +23,7 @@ export function ResultAnswers({
   organisationLocale,
 }: ResultAnswersProps) {
   const { t, i18n } = useTranslation();
-  const { formatFullDate } = useFormatters();
+  const { formatFullDate, languageTag } = useFormatters();
   const locale = resolveLocale([i18n.language]);
   const valuesByKey = new Map(Object.entries(result.values));
   const localizeText = (text: LocalizedText = {}) =>
@@ -39,7 +39,9 @@ export function ResultAnswers({
       );
     }
     if (typeof value === 'number') {
-      return value.toLocaleString(locale, { maximumSignificantDigits: 15 });
+      return value.toLocaleString(languageTag, {
+        maximumSignificantDigits: 15,
+      });
     }
     switch (field.type) {
       case 'choice':

@@ -7,15 +7,16 @@ import {
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../../api/client';
 import { ToneChip } from '../../../components/ToneChip';
+import { useFormatters } from '../../../hooks/useFormatters';
 import { AttachmentGrid } from './AttachmentGrid';
 import { UserText } from './UserText';
 
 const METERS_PER_KILOMETER = 1000;
 
-function formatDistance(meters: number, locale: string) {
+function formatDistance(meters: number, languageTag: string) {
   const isFar = meters >= METERS_PER_KILOMETER;
   return (isFar ? meters / METERS_PER_KILOMETER : meters).toLocaleString(
-    locale,
+    languageTag,
     {
       style: 'unit',
       unit: isFar ? 'kilometer' : 'meter',
@@ -29,7 +30,8 @@ export function UpdateDetails({
 }: {
   update: Extract<Schemas['TimelineItem'], { type: 'update' }>;
 }) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
+  const { languageTag } = useFormatters();
   const { declarationAccepted, declarationText, distanceMeters } = update;
   return (
     <>
@@ -49,7 +51,7 @@ export function UpdateDetails({
         {distanceMeters !== null && (
           <ToneChip tone="neutral" icon={mdiMapMarkerOutline}>
             {t('monitor.timeline.distance', {
-              distance: formatDistance(distanceMeters, i18n.language),
+              distance: formatDistance(distanceMeters, languageTag),
             })}
           </ToneChip>
         )}

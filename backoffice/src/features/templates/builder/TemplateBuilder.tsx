@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { ErrorAlert } from '../../../components/ErrorAlert';
 import { PageHeader } from '../../../components/PageHeader';
+import { UnsavedChangesGuard } from '../../../components/UnsavedChangesGuard';
 import { PhonePreview } from '../preview/PhonePreview';
 import { createTemplateDraft } from '../templateDraft';
 import { AddFieldButtons } from './AddFieldButtons';
@@ -14,7 +15,6 @@ import classes from './builder.module.css';
 import { FieldList } from './FieldList';
 import { LanguageTabs } from './LanguageTabs';
 import { getTranslationProps } from './translationProps';
-import { UnsavedChangesGuard } from './UnsavedChangesGuard';
 import {
   useTemplateEditor,
   type TemplateEditorOptions,
@@ -82,7 +82,6 @@ export function TemplateBuilder(props: TemplateEditorOptions) {
             <TextInput
               label={t('templates.name')}
               withAsterisk
-              dir="auto"
               {...form.getInputProps('name')}
             />
             <LanguageTabs editor={editor}>
