@@ -1,7 +1,7 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { test as baseTest } from '@playwright/test';
+import { expect, test as baseTest } from '@playwright/test';
 import { build } from 'vite';
 import {
   createCoordinator,
@@ -11,8 +11,9 @@ import { createOrganisation } from '../../server/src/modules/organisation/setupS
 import { DEMO_COORDINATOR } from '../../dev/demo/people';
 import { DEMO_ORGANISATION_NAME, seedDemo } from '../../dev/demo/seedDemo';
 import { startTestServer } from '../../server/test/support/testServer';
+import { createConsoleMonitor } from './createConsoleMonitor';
 
-export { expect } from '@playwright/test';
+export { expect };
 
 /** Builds the Vite app in `root` for the duration of `provide`. */
 export async function withBuild(root, provide) {
@@ -54,6 +55,18 @@ export const test = baseTest.extend({
       }),
     { scope: 'worker', timeout: 180_000 },
   ],
+
+  /** Fails the test on any console error or warning, page error or failed request that it did not allow. */
+  consoleMonitor: async ({}, provide) => {
+    const consoleMonitor = createConsoleMonitor();
+    await provide(consoleMonitor);
+    expect(consoleMonitor.listUnexpectedMessages()).toEqual([]);
+  },
+
+  context: ({ context, consoleMonitor }, provide) => {
+    consoleMonitor.watchContext(context);
+    return provide(context);
+  },
 
   baseURL: ({ server }, provide) => provide(server.url),
 

@@ -1,4 +1,4 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import {
   createCompletionRequest,
@@ -15,8 +15,14 @@ import {
   createUser,
   signInPhone,
 } from '../../server/test/support/factories';
+import {
+  createAttachmentItem,
+  createUpdateItem,
+  pushItems,
+} from '../../server/test/support/syncItems';
 
-const PHOTO_PATH = 'android/app/src/main/res/mipmap-xxxhdpi/ic_launcher.png';
+export const PHOTO_PATH =
+  'android/app/src/main/res/mipmap-xxxhdpi/ic_launcher.png';
 
 export const SURVEY_FIELDS = [
   {
@@ -45,48 +51,41 @@ export const SURVEY_FIELDS = [
   },
 ];
 
-export function pushItems(phone, items) {
-  const createdAt = new Date().toISOString();
+export function uploadFile(phone, attachment, content) {
   return phone.client
-    .post('/sync/push')
-    .send({
-      items: items.map(item => ({ id: randomUUID(), createdAt, ...item })),
-    })
-    .expect(200);
+    .post('/media')
+    .field('attachmentId', attachment.id)
+    .attach('file', content, attachment.fileName);
 }
 
 async function pushUpdateWithPhotos(phone, activity) {
-  const file = await readFile(PHOTO_PATH);
+  const content = await readFile(PHOTO_PATH);
   const updateId = randomUUID();
-  const attachmentIds = [randomUUID(), randomUUID(), randomUUID()];
+  const createdAt = new Date().toISOString();
+  const attachments = ['site-1.png', 'site-2.png', 'site-3.png'].map(fileName =>
+    createAttachmentItem(content, {
+      updateId,
+      createdAt,
+      fileName,
+      mime: 'image/png',
+    }),
+  );
   await pushItems(phone, [
-    {
-      type: 'update',
+    createUpdateItem(activity, {
       id: updateId,
-      activityId: activity.id,
+      createdAt,
       body: 'The committee walked site 2 with us and agreed to give the land.',
-      attachmentIds,
+      attachmentIds: attachments.map(({ id }) => id),
       declarationAccepted: true,
       declarationText: 'I confirm that this work was carried out on site.',
       lat: -1.8503,
       lng: 38.2102,
-    },
-    ...attachmentIds.map((id, index) => ({
-      type: 'attachment',
-      id,
-      updateId,
-      fileName: `site-${index + 1}.png`,
-      mime: 'image/png',
-      bytes: file.length,
-      sha256: createHash('sha256').update(file).digest('hex'),
-    })),
+    }),
+    ...attachments,
   ]);
   // The last photo stays on the phone.
-  for (const attachmentId of attachmentIds.slice(0, -1)) {
-    await phone.client
-      .post('/media')
-      .field('attachmentId', attachmentId)
-      .attach('file', file, 'site.png');
+  for (const attachment of attachments.slice(0, -1)) {
+    await uploadFile(phone, attachment, content);
   }
 }
 

@@ -53,8 +53,3 @@ export async function createPeople(server, coordinator) {
   await createSyncedPhone(server, users[1], { ageHours: 30, unsentCount: 3 });
   return { project, teams, users };
 }
-
-export async function chooseRowAction(page, rowName, actionName) {
-  await page.getByRole('button', { name: `Actions for ${rowName}` }).click();
-  await page.getByRole('menuitem', { name: actionName }).click();
-}

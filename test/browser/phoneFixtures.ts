@@ -31,7 +31,10 @@ export const test = backofficeTest.extend({
    * Opens the app on a new phone and returns its page; with `user`, already signed in.
    * `switches` are those of dev/preview/switches.ts. `page.context().setOffline` is airplane mode.
    */
-  openPhone: async ({ browser, server, previewUrl }, provide) => {
+  openPhone: async (
+    { browser, consoleMonitor, server, previewUrl },
+    provide,
+  ) => {
     const contexts = [];
     await provide(
       async ({ user, switches = {}, width = 390, ...contextOptions } = {}) => {
@@ -54,6 +57,7 @@ export const test = backofficeTest.extend({
           ...contextOptions,
         });
         contexts.push(context);
+        consoleMonitor.watchContext(context);
         const page = await context.newPage();
         await page.goto(`${previewUrl}/phone.html`);
         return page;

@@ -5,6 +5,12 @@ import {
 } from '../../server/test/support/factories';
 import { expect, test as baseTest } from '../browser/fixtures';
 import { createPlanningTeam } from '../browser/planningData';
+import {
+  chooseDialogOption,
+  getDialogButton,
+  getRow,
+  startBulkAction,
+} from '../browser/locators';
 
 const test = baseTest.extend({
   team: async ({ server, coordinator }, provide) =>
@@ -17,27 +23,6 @@ function createDrafts(server, team, titles) {
       createActivity(server, team, { title, status: 'draft' }),
     ),
   );
-}
-
-function getRow(page, title) {
-  return page.getByRole('row').filter({ hasText: title });
-}
-
-function getDialogButton(page, name) {
-  return page.getByRole('dialog').getByRole('button', { name, exact: true });
-}
-
-async function startBulkAction(page, name) {
-  await page.getByRole('checkbox', { name: 'Select all on this page' }).check();
-  await page.getByRole('button', { name, exact: true }).click();
-}
-
-async function chooseOption(page, label, name) {
-  await page
-    .getByRole('dialog')
-    .getByRole('combobox', { name: label })
-    .fill(name);
-  await page.getByRole('option', { name }).click();
 }
 
 async function tabTo(page, locator) {
@@ -139,7 +124,7 @@ test.describe('with one draft', () => {
       { leader: { id: team.leaderId }, name: 'Survey team' },
     );
     await startBulkAction(page, 'Change team');
-    await chooseOption(page, 'Team', 'Survey team');
+    await chooseDialogOption(page, 'Team', 'Survey team');
     await getDialogButton(page, 'Change team').click();
     await expect(getRow(page, 'Dig pit')).toContainText('Survey team');
   });
@@ -151,7 +136,7 @@ test.describe('with one draft', () => {
   }) => {
     await createTemplate(server, team, { fields: [] });
     await startBulkAction(page, 'Change template');
-    await chooseOption(page, 'Template', 'Pump report');
+    await chooseDialogOption(page, 'Template', 'Pump report');
     await getDialogButton(page, 'Change template').click();
     await expect(getRow(page, 'Dig pit')).toContainText('Pump report');
   });
@@ -160,7 +145,7 @@ test.describe('with one draft', () => {
     await startBulkAction(page, 'Move dates');
     await page.getByLabel('Number of days').fill('١٠');
     await getDialogButton(page, 'Move dates').click();
-    await expect(getRow(page, 'Dig pit')).toContainText('Mar 11');
+    await expect(getRow(page, 'Dig pit')).toContainText('11 Mar');
   });
 
   test('"Duplicate" adds a copy', async ({ page }) => {
@@ -266,8 +251,8 @@ test('a new activity is saved as a draft of the chosen team', async ({
   await page.goto(`/activities?status=draft&teamId=${team.id}`);
   await page.getByRole('button', { name: 'New activity' }).click();
   await page.getByLabel('Title').fill('Dig pit');
-  await chooseOption(page, 'Project', 'Kitui Clean Water');
-  await chooseOption(page, 'Team', 'Pump team');
+  await chooseDialogOption(page, 'Project', 'Kitui Clean Water');
+  await chooseDialogOption(page, 'Team', 'Pump team');
   await getDialogButton(page, 'Save draft').click();
   await expect(getRow(page, 'Dig pit')).toContainText('Pump team');
 });
@@ -278,6 +263,6 @@ test.describe('at UTC−5', () => {
   test('a start date keeps its day', async ({ page, server, team }) => {
     await createActivity(server, team, { startDate: '2026-03-01' });
     await page.goto('/activities');
-    await expect(getRow(page, 'Repair hand pump')).toContainText('Mar 1, 2026');
+    await expect(getRow(page, 'Repair hand pump')).toContainText('1 Mar 2026');
   });
 });

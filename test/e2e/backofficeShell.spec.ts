@@ -8,14 +8,9 @@ import {
 } from '../../server/test/support/factories';
 import { listAccessibilityViolations } from '../browser/listAccessibilityViolations';
 import { expect, test } from '../browser/fixtures';
+import { submitSignIn } from '../browser/backofficeAccess';
 
 const MAX_FIRST_LOAD_BYTES = 350_000;
-
-async function submitSignIn(page, email, password) {
-  await page.getByLabel('E-mail').fill(email);
-  await page.getByLabel('Password', { exact: true }).fill(password);
-  await page.getByRole('button', { name: 'Sign in' }).click();
-}
 
 async function openPersonForm(page) {
   await page.goto('/teams?tab=people');

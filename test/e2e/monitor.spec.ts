@@ -1,8 +1,13 @@
 import { activities } from '../../server/src/database/schema';
 import { createActivity } from '../../server/test/support/factories';
+import {
+  createTimeEntryItem,
+  pushItems,
+} from '../../server/test/support/syncItems';
 import { expect, test as baseTest } from '../browser/fixtures';
 import { listAccessibilityViolations } from '../browser/listAccessibilityViolations';
-import { createReviewData, pushItems } from '../browser/monitorData';
+import { createReviewData } from '../browser/monitorData';
+import { getButton, getRow, startBulkAction } from '../browser/locators';
 
 const test = baseTest.extend({
   data: async ({ server, coordinator }, provide) =>
@@ -15,27 +20,12 @@ const test = baseTest.extend({
   },
 });
 
-function getRow(page, text) {
-  return page.getByRole('row').filter({ hasText: text });
-}
-
-function getButton(scope, name) {
-  return scope.getByRole('button', { name, exact: true });
-}
-
 test('shows pushed time without a reload', async ({ page, data }) => {
   const socket = page.waitForEvent('websocket');
   await page.goto('/monitor');
   await socket;
   await expect(getRow(page, 'quality')).toContainText('0 / 4 h');
-  await pushItems(data.phone, [
-    {
-      type: 'time_entry',
-      activityId: data.releasedActivity.id,
-      date: '2026-03-02',
-      minutes: 90,
-    },
-  ]);
+  await pushItems(data.phone, [createTimeEntryItem(data.releasedActivity)]);
   await expect(getRow(page, 'quality')).toContainText('1.5 / 4 h');
 });
 
@@ -56,11 +46,7 @@ test('names unsynced phones before completing a selection', async ({
   data,
 }) => {
   await page.goto('/monitor');
-  await page.getByRole('checkbox', { name: 'Select all on this page' }).check();
-  await getButton(
-    page.getByRole('group', { name: 'Selection' }),
-    'Mark completed',
-  ).click();
+  await startBulkAction(page, 'Mark completed');
   const dialog = page.getByRole('dialog');
   await expect(dialog).toContainText(/Faith Njeri.*2 unsent items/);
   await getButton(dialog, 'Mark completed').click();

@@ -1,7 +1,8 @@
 import { createProject } from '../../server/test/support/factories';
 import { listAccessibilityViolations } from '../browser/listAccessibilityViolations';
 import { expect, test as baseTest } from '../browser/fixtures';
-import { chooseRowAction, createPeople } from '../browser/peopleData';
+import { chooseRowAction } from '../browser/locators';
+import { createPeople } from '../browser/peopleData';
 
 const test = baseTest.extend({
   people: [

@@ -2,6 +2,7 @@ import { createTemplate } from '../../server/test/support/factories';
 import { expect, test as baseTest } from '../browser/fixtures';
 import { listAccessibilityViolations } from '../browser/listAccessibilityViolations';
 import { SURVEY_FIELDS } from '../browser/monitorData';
+import { getButton } from '../browser/locators';
 
 const test = baseTest.extend({
   /** A saved template, open in the builder. */
@@ -19,10 +20,6 @@ const test = baseTest.extend({
     });
   },
 });
-
-function getButton(scope, name) {
-  return scope.getByRole('button', { name, exact: true });
-}
 
 function getInput(page, label) {
   return page.locator('form').getByLabel(label, { exact: true });

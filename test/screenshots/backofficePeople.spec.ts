@@ -1,5 +1,7 @@
+import { VARIANTS } from '../browser/backofficeScreenshots';
 import { expect, test } from '../browser/fixtures';
-import { chooseRowAction, createPeople } from '../browser/peopleData';
+import { chooseRowAction } from '../browser/locators';
+import { createPeople } from '../browser/peopleData';
 import { saveScreenshot } from '../browser/saveScreenshot';
 
 const PAGE_PATHS = {
@@ -10,17 +12,6 @@ const PAGE_PATHS = {
   audit: '/settings?tab=audit',
 };
 const PAGE_REQUESTS = /\/admin\/(teams|users|organisation|audit-logs)/;
-
-const VARIANTS = {
-  filled: () => {},
-  dark: page => page.emulateMedia({ colorScheme: 'dark' }),
-  arabic: page =>
-    page.request.patch('/admin/account', { data: { locale: 'ar' } }),
-  'french-768': async page => {
-    await page.setViewportSize({ width: 768, height: 900 });
-    await page.request.patch('/admin/account', { data: { locale: 'fr' } });
-  },
-};
 
 async function savePage(page, path, name) {
   await page.goto(path, { waitUntil: 'networkidle' });
@@ -39,38 +30,39 @@ async function saveDialog(page, name, expectedText) {
   await page.keyboard.press('Escape');
 }
 
-for (const [variant, applyVariant] of Object.entries(VARIANTS)) {
-  test(`teams and settings: ${variant}`, async ({
-    page,
-    server,
-    coordinator,
-  }) => {
-    const { teams } = await createPeople(server, coordinator);
-    await applyVariant(page);
-    await savePages(page, variant);
-    await savePage(
-      page,
-      `/teams?team=${teams[0].id}`,
-      `team-dialog-${variant}`,
-    );
-    await savePage(
-      page,
-      `/teams/${teams[0].id}/codes`,
-      `code-sheet-start-${variant}`,
-    );
-    await page.getByRole('main').getByRole('button').click();
-    await expect(page.getByRole('article')).toHaveCount(4);
-    await saveScreenshot(page, `backoffice/code-sheet-${variant}`);
-    await page.emulateMedia({ media: 'print' });
-    await page.setViewportSize({ width: 720, height: 1000 });
-    await saveScreenshot(page, `backoffice/code-sheet-print-${variant}`);
+for (const [variant, options] of Object.entries(VARIANTS)) {
+  test.describe(variant, () => {
+    test.use(options);
+
+    test('Teams and Settings', async ({ page, server, coordinator }) => {
+      const { teams } = await createPeople(server, coordinator);
+      await savePages(page, variant);
+      await savePage(
+        page,
+        `/teams?team=${teams[0].id}`,
+        `team-dialog-${variant}`,
+      );
+      await savePage(
+        page,
+        `/teams/${teams[0].id}/codes`,
+        `code-sheet-start-${variant}`,
+      );
+      await page.getByRole('main').getByRole('button').click();
+      await expect(page.getByRole('article')).toHaveCount(4);
+      await saveScreenshot(page, `backoffice/code-sheet-${variant}`);
+      await page.emulateMedia({ media: 'print' });
+      await page.setViewportSize({ width: 720, height: 1000 });
+      await saveScreenshot(page, `backoffice/code-sheet-print-${variant}`);
+    });
   });
 }
 
 test('teams and settings: empty, error and loading', async ({
   page,
+  consoleMonitor,
   coordinator: _coordinator,
 }) => {
+  consoleMonitor.allowMessage(/^500 GET/);
   await savePages(page, 'empty');
   await page.route(PAGE_REQUESTS, route =>
     route.fulfill({ status: 500, json: { code: 'internal_error' } }),
@@ -100,7 +92,13 @@ test('person dialogs', async ({ page, server, coordinator }) => {
   await saveDialog(page, 'person-dialog', 'No mailbox?');
 });
 
-test('sign-in and session states', async ({ page, context, coordinator }) => {
+test('sign-in and session states', async ({
+  page,
+  context,
+  consoleMonitor,
+  coordinator,
+}) => {
+  consoleMonitor.allowMessage(/^401 GET/);
   await savePage(page, '/no-such-page', 'not-found');
   await page.getByRole('button', { name: coordinator.displayName }).click();
   await context.setOffline(true);

@@ -1,24 +1,7 @@
-import { expect, test } from '../browser/fixtures';
+import { saveLoadedPage, VARIANTS } from '../browser/backofficeScreenshots';
+import { test } from '../browser/fixtures';
 import { createReviewData } from '../browser/monitorData';
 import { saveScreenshot } from '../browser/saveScreenshot';
-
-const VARIANTS = {
-  filled: {},
-  dark: { colorScheme: 'dark' },
-  arabic: { locale: 'ar' },
-  french: { locale: 'fr' },
-  narrow: { viewport: { width: 768, height: 1024 } },
-};
-
-async function savePage(page, name) {
-  await expect(page.locator('.mantine-Skeleton-root')).toHaveCount(0);
-  await page.waitForFunction(() =>
-    [...document.images].every(
-      image => image.complete || image.loading === 'lazy',
-    ),
-  );
-  await saveScreenshot(page, `backoffice/${name}`);
-}
 
 for (const [variant, options] of Object.entries(VARIANTS)) {
   test.describe(variant, () => {
@@ -27,7 +10,7 @@ for (const [variant, options] of Object.entries(VARIANTS)) {
     test('Monitor and Templates', async ({ page, demo: _demo }) => {
       await page.goto('/monitor');
       await page.locator('.leaflet-tile-loaded').first().waitFor();
-      await savePage(page, `monitor-${variant}`);
+      await saveLoadedPage(page, `monitor-${variant}`);
       await page
         .locator('tbody tr')
         .first()
@@ -35,16 +18,16 @@ for (const [variant, options] of Object.entries(VARIANTS)) {
         .first()
         .click();
       await page.getByRole('article').first().waitFor();
-      await savePage(page, `review-${variant}`);
+      await saveLoadedPage(page, `review-${variant}`);
 
       await page.goto('/templates');
       const link = page.getByRole('link', { name: 'Pump repair report' });
       await link.waitFor();
-      await savePage(page, `templates-${variant}`);
+      await saveLoadedPage(page, `templates-${variant}`);
       await link.click();
       await page.locator('form button[aria-expanded]').nth(1).click();
       await page.getByRole('radio').first().check();
-      await savePage(page, `template-${variant}`);
+      await saveLoadedPage(page, `template-${variant}`);
     });
   });
 }
@@ -71,23 +54,23 @@ for (const { name, path, request } of PAGES) {
     await saveScreenshot(page, `backoffice/${name}-loading`);
     failRequests();
     await page.getByRole('button', { name: 'Retry' }).first().waitFor();
-    await savePage(page, `${name}-error`);
+    await saveLoadedPage(page, `${name}-error`);
   });
 }
 
 test('empty pages', async ({ page, coordinator: _coordinator }) => {
   await page.goto('/monitor');
   await page.getByText('Form a team').waitFor();
-  await savePage(page, 'monitor-empty');
+  await saveLoadedPage(page, 'monitor-empty');
   await page.goto('/templates');
   await page.getByText('No templates yet').waitFor();
-  await savePage(page, 'templates-empty');
+  await saveLoadedPage(page, 'templates-empty');
   await page.goto('/templates/new');
   await page.getByLabel('Name').waitFor();
-  await savePage(page, 'template-empty');
+  await saveLoadedPage(page, 'template-empty');
   await page.getByRole('button', { name: 'Choice' }).click();
   await page.getByRole('button', { name: 'Create template' }).click();
-  await savePage(page, 'template-invalid');
+  await saveLoadedPage(page, 'template-invalid');
 });
 
 test('dialogs', async ({ page, server, coordinator }) => {
@@ -95,7 +78,7 @@ test('dialogs', async ({ page, server, coordinator }) => {
   async function saveDialog(buttonName, name) {
     await page.getByRole('button', { name: buttonName }).click();
     await page.waitForLoadState('networkidle');
-    await savePage(page, name);
+    await saveLoadedPage(page, name);
     await page.keyboard.press('Escape');
   }
 
@@ -104,17 +87,17 @@ test('dialogs', async ({ page, server, coordinator }) => {
   await saveDialog('Mark completed', 'monitor-complete');
   await page.getByRole('searchbox').fill('bridge');
   await page.getByRole('heading', { name: 'No matches' }).waitFor();
-  await savePage(page, 'monitor-no-matches');
+  await saveLoadedPage(page, 'monitor-no-matches');
 
   await page.goto(`/monitor?activity=${activity.id}`);
   await page.getByText('2 unsent items').waitFor();
-  await savePage(page, 'review-warning');
+  await saveLoadedPage(page, 'review-warning');
   await saveDialog('Send back', 'review-send-back');
   await page.getByRole('tab', { name: 'Time', exact: true }).click();
-  await savePage(page, 'review-time');
+  await saveLoadedPage(page, 'review-time');
   await saveDialog('Enter time', 'review-enter-time');
   await page.getByRole('tab', { name: 'Media' }).click();
-  await savePage(page, 'review-media');
+  await saveLoadedPage(page, 'review-media');
   await saveDialog('site-1.png', 'review-viewer');
 
   await page.goto(`/templates/${activity.templateId}`);

@@ -1,4 +1,5 @@
-import { expect, test } from '../browser/fixtures';
+import { saveLoadedPage, VARIANTS } from '../browser/backofficeScreenshots';
+import { test } from '../browser/fixtures';
 import {
   createPlanningData,
   createPlanningTeam,
@@ -26,19 +27,6 @@ const PAGES = [
   },
 ];
 
-const VARIANTS = {
-  filled: {},
-  dark: { colorScheme: 'dark' },
-  arabic: { locale: 'ar' },
-  french: { locale: 'fr' },
-  narrow: { viewport: { width: 768, height: 1024 } },
-};
-
-async function savePage(page, name) {
-  await expect(page.locator('.mantine-Skeleton-root')).toHaveCount(0);
-  await saveScreenshot(page, `backoffice/${name}`);
-}
-
 for (const [variant, options] of Object.entries(VARIANTS)) {
   test.describe(variant, () => {
     test.use(options);
@@ -48,15 +36,15 @@ for (const [variant, options] of Object.entries(VARIANTS)) {
       for (const { name, getPath, text } of PAGES) {
         await page.goto(getPath(team.projectId));
         await page.getByText(text).first().waitFor();
-        await savePage(page, `${name}-${variant}`);
+        await saveLoadedPage(page, `${name}-${variant}`);
       }
       for (const index of [1, 2, 3, 7]) {
         await page.getByRole('checkbox').nth(index).check();
       }
-      await savePage(page, `activities-selection-${variant}`);
+      await saveLoadedPage(page, `activities-selection-${variant}`);
       await page.getByText('Dig test pit 1', { exact: true }).click();
       await page.locator('.leaflet-marker-icon').waitFor();
-      await savePage(page, `activity-form-${variant}`);
+      await saveLoadedPage(page, `activity-form-${variant}`);
     });
   });
 }
@@ -75,28 +63,28 @@ for (const { name, getPath, request } of PAGES) {
     await saveScreenshot(page, `backoffice/${name}-loading`);
     await route.abort();
     await page.getByRole('button', { name: 'Retry' }).waitFor();
-    await savePage(page, `${name}-error`);
+    await saveLoadedPage(page, `${name}-error`);
   });
 }
 
 test('empty pages', async ({ page, server, coordinator }) => {
   await page.goto('/projects');
   await page.getByRole('heading', { name: 'Get your first team' }).waitFor();
-  await savePage(page, 'projects-empty');
+  await saveLoadedPage(page, 'projects-empty');
   await page.getByRole('link', { name: 'Create a project' }).click();
   await page.getByRole('button', { name: 'Save' }).click();
-  await savePage(page, 'project-form-invalid');
+  await saveLoadedPage(page, 'project-form-invalid');
 
   const team = await createPlanningTeam(server, coordinator);
   await page.goto(`/projects/${team.projectId}`);
   await page.getByText('Pump team').waitFor();
-  await savePage(page, 'project-empty');
+  await saveLoadedPage(page, 'project-empty');
   await page.goto('/activities');
   await page.getByRole('heading', { name: 'Get your first team' }).waitFor();
-  await savePage(page, 'activities-empty');
+  await saveLoadedPage(page, 'activities-empty');
   await page.getByRole('searchbox').fill('bridge');
   await page.getByText('No matches').first().waitFor();
-  await savePage(page, 'activities-no-matches');
+  await saveLoadedPage(page, 'activities-no-matches');
 });
 
 test('bulk actions', async ({ page, server, coordinator }) => {
@@ -104,20 +92,20 @@ test('bulk actions', async ({ page, server, coordinator }) => {
   await page.goto('/activities');
   await page.getByRole('checkbox', { name: 'Select all on this page' }).check();
   await page.getByRole('button', { name: 'Move dates' }).click();
-  await savePage(page, 'activities-move-dates');
+  await saveLoadedPage(page, 'activities-move-dates');
   await page.getByRole('button', { name: 'Cancel' }).click();
   await page.getByRole('button', { name: 'Change team' }).click();
   await page.getByRole('dialog').getByRole('combobox').click();
   await page.getByRole('option').first().waitFor();
-  await savePage(page, 'activities-change-team');
+  await saveLoadedPage(page, 'activities-change-team');
   await page.getByRole('button', { name: 'Close' }).click();
   await page.getByRole('button', { name: 'Release', exact: true }).click();
-  await savePage(page, 'activities-release');
+  await saveLoadedPage(page, 'activities-release');
   await page
     .getByRole('dialog')
     .getByRole('button', { name: 'Release' })
     .click();
   await page.getByText('8 released').waitFor();
   await page.getByRole('button', { name: 'Any date' }).click();
-  await savePage(page, 'activities-release-report');
+  await saveLoadedPage(page, 'activities-release-report');
 });
