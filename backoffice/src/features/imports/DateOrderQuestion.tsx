@@ -3,6 +3,7 @@ import { mdiCalendarQuestionOutline } from '@mdi/js';
 import { DATE_ORDERS } from '@waypost/domain';
 import { useTranslation } from 'react-i18next';
 import { Icon } from '../../components/Icon';
+import classes from './imports.module.css';
 import { findAmbiguousDate, type ImportFlow } from './useImportFlow';
 
 interface DateOrderQuestionProps {
@@ -47,6 +48,7 @@ export function DateOrderQuestion({
           {DATE_ORDERS.map(order => (
             <Radio
               key={order}
+              classNames={{ radio: classes.radio }}
               value={order}
               label={t(`imports.dateOrder.${order}`)}
             />

@@ -22,6 +22,10 @@
   background: var(--color-primaryContainer);
 }
 
+.radio:not(:checked) {
+  border-color: var(--color-inputOutline);
+}
+
 .fieldGrid {
   display: grid;
   grid-template-columns: repeat(auto-fill, minmax(24ch, 1fr));

@@ -14,7 +14,7 @@ import type { ParseCell } from './rowReader';
 
 const MAX_DATE_LENGTH = 60;
 const MONTH_COUNT = 12;
-/** With an offset, only midnight: any other instant falls on different dates in different zones. */
+/** A time with a UTC offset must be midnight, since the date of any other depends on the time zone. */
 const TIME_SUFFIX =
   /(?:t|,? )(?:00:00(?::00(?:\.0+)?)? ?(?:z|utc|[+-]\d\d:?\d\d)|\d\d?:\d\d(?::\d\d(?:\.\d+)?)?(?: ?[ap]m)?)$/;
 const YEAR_FIRST = /^(\d{4})(?:[-/. ](\d\d?)[-/. ](\d\d?)|(\d\d)(\d\d))$/;

@@ -69,12 +69,9 @@ function defineImportRoute<Schema extends z.ZodObject>(
     },
     async ({ context, actor, request, response }) => {
       const content = await receiveFile(request, response);
-      const report = await importFile(
-        context,
-        actor,
-        content,
-        parseInput(optionsSchema, request.body),
-      );
+      const options = parseInput(optionsSchema, request.body);
+      response.locals.isReadOnly = options.dryRun;
+      const report = await importFile(context, actor, content, options);
       const [firstError] = report.errors;
       if (firstError) {
         response.status(ERROR_STATUSES.invalid_file).json({

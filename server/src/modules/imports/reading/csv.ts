@@ -44,13 +44,13 @@ function parseRows(
     relax_quotes: true,
     skip_empty_lines: true,
     ltrim: true,
+    // Bounds a record's cell count: the rest of a longer line stays in its last cell.
+    ignore_last_delimiters: MAX_COLUMN_COUNT + 1,
     on_record(record, { empty_lines: emptyLineCount }) {
       recordCount++;
       const row = {
         rowNumber: recordCount + emptyLineCount,
-        cells: record
-          .slice(0, MAX_COLUMN_COUNT + 1)
-          .map(cell => cleanText(cell.replace(FORMULA_ESCAPE, ''))),
+        cells: record.map(cell => cleanText(cell.replace(FORMULA_ESCAPE, ''))),
       };
       if (countFilledCells(row) > 0) {
         rows.push(row);
