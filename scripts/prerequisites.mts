@@ -27,7 +27,7 @@ export function checkChromium(): void {
 }
 
 export async function checkServerPrerequisites(): Promise<void> {
-  if (!existsSync(new URL('../server/node_modules/express', import.meta.url))) {
+  if (!existsSync(new URL('../server/node_modules', import.meta.url))) {
     exitWithMessage(
       "The server's packages are missing. Run: npm ci --prefix server",
     );
