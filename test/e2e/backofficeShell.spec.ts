@@ -20,7 +20,12 @@ async function openPersonForm(page) {
   return dialog;
 }
 
-test('sign-in returns to the requested page', async ({ page, server }) => {
+test('sign-in returns to the requested page', async ({
+  page,
+  server,
+  consoleMonitor,
+}) => {
+  consoleMonitor.allowMessage(/^401 GET \/auth\/session/);
   const { email } = await createCoordinator(server);
   await page.goto('/teams?tab=people');
   await submitSignIn(page, email, TEST_PASSWORD);
@@ -73,7 +78,11 @@ test('sign-out ends the session', async ({ page, coordinator }) => {
 test.describe('signed in', () => {
   test.beforeEach(({ coordinator: _coordinator }) => {});
 
-  test('an expired session keeps an open form', async ({ page }) => {
+  test('an expired session keeps an open form', async ({
+    page,
+    consoleMonitor,
+  }) => {
+    consoleMonitor.allowMessage(/^401 GET/);
     const form = await openPersonForm(page);
     await page.context().clearCookies();
     await form.getByRole('button', { name: 'Add person' }).click();
@@ -163,7 +172,9 @@ test.describe('signed in', () => {
 
   test('a page whose code cannot load leaves the navigation usable', async ({
     page,
+    consoleMonitor,
   }) => {
+    consoleMonitor.allowMessage(/Failed to fetch dynamically imported module/);
     await page.goto('/settings');
     await page.route('**/assets/TeamsPage-*.js', route => route.abort());
     await page.getByRole('link', { name: 'Teams' }).click();

@@ -92,7 +92,7 @@ test('person dialogs', async ({ page, server, coordinator }) => {
   await saveDialog(page, 'person-dialog', 'No mailbox?');
 });
 
-test('sign-in and session states', async ({
+test('session states', async ({
   page,
   context,
   consoleMonitor,
@@ -107,8 +107,4 @@ test('sign-in and session states', async ({
   await context.clearCookies();
   await context.setOffline(false);
   await saveDialog(page, 'session-expired', 'Your session has ended');
-  await savePage(page, '/set-password#token=sample', 'set-password');
-  await savePage(page, '/sign-in', 'sign-in');
-  await page.emulateMedia({ colorScheme: 'dark' });
-  await saveScreenshot(page, 'backoffice/sign-in-dark');
 });
