@@ -1,7 +1,7 @@
 import { sendRequest, type ApiConnection } from './client';
 import { createForeignResponseError } from './requestError';
 import type { paths } from './schema';
-import type { ItemStatus, PullPage, PushItem } from './types';
+import type { ItemStatus, PullPage, PushBody } from './types';
 
 /** A full batch takes about 30 s on a 2G link. */
 const PUSH_TIMEOUT_MS = 60_000;
@@ -11,11 +11,11 @@ export type PullQuery = paths['/sync/pull']['get']['parameters']['query'];
 
 export async function fetchItemStatuses(
   connection: ApiConnection,
-  items: PushItem[],
+  body: PushBody,
 ): Promise<ItemStatus[]> {
   const { data } = await sendRequest(
     connection,
-    client => client.POST('/sync/push', { body: { items } }),
+    client => client.POST('/sync/push', { body }),
     PUSH_TIMEOUT_MS,
   );
   if (!Array.isArray(data?.itemStatuses)) {

@@ -48,4 +48,9 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
     'create table timers (activityId text primary key, startedAt text not null, stoppedAt text)',
     'create table syncState (key text primary key, value text not null)',
   ],
+  [
+    'alter table outbox add column rejectionCount integer not null default 0',
+    `update outbox set rejectionCount = 1 where failureCause = 'rejected'`,
+    'create index activitiesByProject on activities (isVisible, projectId, status, id, plannedHours)',
+  ],
 ];

@@ -112,6 +112,8 @@ export interface Tables {
     recordType: RecordType;
     activityId: string;
     attemptCount: Generated<number>;
+    /** How many refusals of the record the phone has received. A requeue keeps it. */
+    rejectionCount: Generated<number>;
     /** Null while the record is pending. */
     failureCause: FailureCause | null;
     errorCode: ErrorCode | null;

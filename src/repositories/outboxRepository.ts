@@ -22,10 +22,15 @@ export async function enqueueRecord(
 }
 
 /** Includes the records that ran out of retries, so that a later record does not overtake them. */
-export function listSendableRecords(database: Database, limit: number) {
+export function listSendableRecords(
+  database: Database,
+  limit: number,
+  excludedIds: string[],
+) {
   return database
     .selectFrom('outbox')
-    .select(['recordId', 'recordType'])
+    .select(['recordId', 'rejectionCount'])
+    .where('recordId', 'not in', selectJsonValues(excludedIds))
     .where('failureCause', 'is not', 'rejected')
     .orderBy('sequence')
     .limit(limit)
@@ -65,7 +70,7 @@ export async function acknowledgeRecords(
     .where('recordId', 'in', selectJsonValues(recordIds))
     .returning(['recordId', 'failureCause'])
     .execute();
-  // A pull can acknowledge a rejected record when a delayed copy of its request was accepted.
+  // After a restore, another phone of the user can store a record that this one had rejected.
   await requeueRecordUploads(
     transaction,
     rows
@@ -86,6 +91,11 @@ export async function rejectRecord(
       .where('recordId', '=', recordId)
       .execute();
   }
+  await transaction
+    .updateTable('outbox')
+    .set(builder => ({ rejectionCount: builder('rejectionCount', '+', 1) }))
+    .where('recordId', '=', recordId)
+    .execute();
 }
 
 /** Requeues the records together with their files. */

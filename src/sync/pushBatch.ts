@@ -1,5 +1,5 @@
 import { MAX_PUSH_ITEM_COUNT } from '@waypost/domain';
-import type { PushItem } from '../api/types';
+import type { PushBody, PushItem } from '../api/types';
 import type { Database } from '../database/connection';
 import type { Tables } from '../database/tables';
 import { listSendableRecords } from '../repositories/outboxRepository';
@@ -8,7 +8,13 @@ import { listQueuedContent } from '../repositories/pulledRowRepository';
 const MAX_BATCH_BYTES = 64_000;
 
 /** A record's item, then the metadata of its attachments. They always share a request. */
-export type RecordItems = [PushItem, ...PushItem[]];
+type RecordItems = [PushItem, ...PushItem[]];
+
+export interface BatchRecord {
+  recordId: string;
+  rejectionCount: number;
+  items: RecordItems;
+}
 
 type QueuedContent = Awaited<ReturnType<typeof listQueuedContent>>;
 
@@ -75,16 +81,39 @@ function createAttachmentItem(
 }
 
 /** An upper bound: a UTF-16 code unit outside ASCII takes at most 3 bytes in UTF-8. */
-function estimateBytes(items: RecordItems): number {
-  const json = JSON.stringify(items);
+function estimateBytes({
+  items,
+  recordId,
+  rejectionCount,
+}: BatchRecord): number {
+  const json = JSON.stringify(
+    rejectionCount > 0 ? [items, recordId, rejectionCount] : items,
+  );
   return json.length + 2 * (json.match(/[\u0080-\uffff]/g)?.length ?? 0);
+}
+
+/** `rejectionCounts` lets the server tell a retry from a delayed copy of a request that it has refused. */
+export function createPushBody(batch: BatchRecord[]): PushBody {
+  return {
+    items: batch.flatMap(({ items }) => items),
+    rejectionCounts: Object.fromEntries(
+      batch
+        .filter(({ rejectionCount }) => rejectionCount > 0)
+        .map(({ recordId, rejectionCount }) => [recordId, rejectionCount]),
+    ),
+  };
 }
 
 /** The oldest sendable records that fit in one request. A record above the size limit goes alone. */
 export async function readPushBatch(
   database: Database,
-): Promise<RecordItems[]> {
-  const queue = await listSendableRecords(database, MAX_PUSH_ITEM_COUNT);
+  excludedIds: string[] = [],
+): Promise<BatchRecord[]> {
+  const queue = await listSendableRecords(
+    database,
+    MAX_PUSH_ITEM_COUNT,
+    excludedIds,
+  );
   const content = await listQueuedContent(
     database,
     queue.map(row => row.recordId),
@@ -97,15 +126,16 @@ export async function readPushBatch(
     items?.push(createAttachmentItem(attachment, items[0]));
   }
 
-  const batch: RecordItems[] = [];
+  const batch: BatchRecord[] = [];
   let byteCount = 0;
   let itemCount = 0;
-  for (const { recordId } of queue) {
+  for (const { recordId, rejectionCount } of queue) {
     const items = itemsByRecordId.get(recordId);
     if (!items) {
       throw new Error(`The outbox refers to the missing record ${recordId}`);
     }
-    byteCount += estimateBytes(items);
+    const record = { recordId, rejectionCount, items };
+    byteCount += estimateBytes(record);
     itemCount += items.length;
     if (
       batch.length > 0 &&
@@ -113,7 +143,7 @@ export async function readPushBatch(
     ) {
       break;
     }
-    batch.push(items);
+    batch.push(record);
   }
   return batch;
 }

@@ -3,7 +3,7 @@ import {
   countFailedPush,
   findOldestPendingRecord,
 } from '../repositories/outboxRepository';
-import { readPushBatch, type RecordItems } from './pushBatch';
+import { readPushBatch, type BatchRecord } from './pushBatch';
 import { MAX_ATTEMPT_COUNT } from './retrySchedule';
 import { sendBatch } from './sendBatch';
 import {
@@ -22,17 +22,27 @@ function isContentFailure(error: unknown): boolean {
   );
 }
 
-/** Keeps a record that fails every request from holding back the rest of its batch. */
-async function sendSeparately(context: SyncContext, batch: RecordItems[]) {
-  for (const items of batch) {
-    try {
-      await sendBatch(context, [items]);
-    } catch (error) {
-      if (!isContentFailure(error)) {
-        return;
+/** Sends the whole queue record by record, so that one that fails every request holds back no other. */
+async function sendSeparately(
+  context: SyncContext,
+  failedBatch: BatchRecord[],
+) {
+  const failedIds =
+    failedBatch.length === 1 ? failedBatch.map(({ recordId }) => recordId) : [];
+  let batch: BatchRecord[];
+  do {
+    batch = await readPushBatch(context.database, failedIds);
+    for (const record of batch) {
+      try {
+        await sendBatch(context, [record]);
+      } catch (error) {
+        if (!isContentFailure(error)) {
+          return;
+        }
+        failedIds.push(record.recordId);
       }
     }
-  }
+  } while (batch.length > 0);
 }
 
 async function countFailedAttempt(context: SyncContext) {
@@ -65,7 +75,7 @@ export async function pushRecords(context: SyncContext): Promise<void> {
     } catch (error) {
       reportFailure(context, error);
       const isLastAttempt = oldestRecord.attemptCount + 1 >= MAX_ATTEMPT_COUNT;
-      if (isLastAttempt && batch.length > 1 && isContentFailure(error)) {
+      if (isLastAttempt && isContentFailure(error)) {
         await sendSeparately(context, batch);
       }
       if (error instanceof RequestError && isSendingPossible(context)) {

@@ -8,7 +8,7 @@ import {
   rejectRecord,
 } from '../repositories/outboxRepository';
 import { updateUpload } from '../repositories/uploadQueueRepository';
-import type { RecordItems } from './pushBatch';
+import { createPushBody, type BatchRecord } from './pushBatch';
 import type { SyncContext } from './syncContext';
 
 /** The error code of each answered item, or null when the server has stored it. */
@@ -28,11 +28,12 @@ function parseOutcomes(itemStatuses: ItemStatus[]): ItemOutcomes {
 
 async function saveOutcomes(
   transaction: Database,
-  answeredRecords: RecordItems[],
+  answeredRecords: BatchRecord[],
   outcomes: ItemOutcomes,
 ) {
   const storedRecordIds: string[] = [];
-  for (const [record, ...attachments] of answeredRecords) {
+  for (const { items } of answeredRecords) {
+    const [record, ...attachments] = items;
     const recordErrorCode = outcomes.get(record.id);
     if (recordErrorCode) {
       await rejectRecord(transaction, record.id, recordErrorCode);
@@ -55,14 +56,14 @@ async function saveOutcomes(
 /** Rejects unless the server answered every item. The answered records are settled either way. */
 export async function sendBatch(
   context: SyncContext,
-  batch: RecordItems[],
+  batch: BatchRecord[],
 ): Promise<void> {
   const outcomes = parseOutcomes(
     await context.session.authorize(connection =>
-      fetchItemStatuses(connection, batch.flat()),
+      fetchItemStatuses(connection, createPushBody(batch)),
     ),
   );
-  const answeredRecords = batch.filter(items =>
+  const answeredRecords = batch.filter(({ items }) =>
     items.every(({ id }) => outcomes.has(id)),
   );
   await context.database

@@ -42,6 +42,7 @@ export async function createFakeBackend() {
     templateActivity: server.addActivity(team, { templateId: template.id }),
     issueCode: async user => server.issueCode(user),
     completeActivity: async () => server.completeActivity(activity),
+    reopenActivity: async () => server.reopenActivity(activity),
     removeWorker: async () => server.removeMember(team, worker),
     deactivateWorker: async () => server.deactivateUser(worker),
   };
@@ -68,6 +69,8 @@ export async function createRealBackend(server) {
     issueCode: user => issueAccessCode(server, user),
     completeActivity: () =>
       client.post(`/admin/activities/${activity.id}/complete`).expect(200),
+    reopenActivity: () =>
+      client.post(`/admin/activities/${activity.id}/reopen`).expect(200),
     removeWorker: () =>
       client
         .patch(`/admin/teams/${team.id}`)

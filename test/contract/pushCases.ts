@@ -62,6 +62,41 @@ export function definePushCases(setUpWorker) {
     ).toMatchObject([refusal, refusal]);
   });
 
+  test('after a refusal only a request with a higher rejection count stores the record', async () => {
+    const { backend, phone } = await setUpWorker();
+    const items = createUpdateWithFile(backend.activity, 'notes');
+    const pushWithCount = async count => {
+      const json = { items, rejectionCounts: { [items[0].id]: count } };
+      const { body } = await phone.send('/sync/push', { json });
+      return body.itemStatuses.map(({ status, code }) => code ?? status);
+    };
+    await backend.completeActivity();
+    await pushWithCount(0);
+    await pushWithCount(1);
+    await backend.reopenActivity();
+
+    expect(await pushWithCount(0)).toEqual([
+      'activity_closed',
+      'activity_closed',
+    ]);
+    expect(await pushWithCount(1)).toEqual([
+      'activity_closed',
+      'activity_closed',
+    ]);
+    expect(await pushWithCount(2)).toEqual([201, 201]);
+    expect(await pushWithCount(0)).toEqual([200, 200]);
+  });
+
+  test('a request without rejection counts stores a refused record after a reopen', async () => {
+    const { backend, phone } = await setUpWorker();
+    const entry = createTimeEntry(backend.activity);
+    await backend.completeActivity();
+    await phone.push(entry);
+    await backend.reopenActivity();
+
+    expect(await phone.push(entry)).toEqual([{ id: entry.id, status: 201 }]);
+  });
+
   test('a former member is accepted and an outsider is refused', async () => {
     const { backend, phone } = await setUpWorker();
     const outsiderPhone = await signIn(backend, backend.outsider);

@@ -97,7 +97,21 @@ export function storeItem(store, userId, item) {
   return row;
 }
 
-function decideItem(store, userId, item, earlierStatuses) {
+/** A refused record is accepted only with a higher count than it was refused with. */
+function decideRecord(store, userId, item, rejectionCounts) {
+  const rejectionCount = rejectionCounts?.[item.id] ?? 0;
+  const refusal = store.refusalsById.get(item.id);
+  if (rejectionCounts && rejectionCount <= refusal?.rejectionCount) {
+    return refusal.code;
+  }
+  const code = validateRecord(store, userId, item);
+  if (code) {
+    store.refusalsById.set(item.id, { code, rejectionCount });
+  }
+  return code;
+}
+
+function decideItem(store, userId, item, { earlierStatuses, rejectionCounts }) {
   const createFailure = code => ({
     status: ERROR_STATUSES[code],
     ...createErrorBody(code),
@@ -123,7 +137,7 @@ function decideItem(store, userId, item, earlierStatuses) {
   const code =
     item.type === 'attachment'
       ? validateAttachmentSize(item)
-      : validateRecord(store, userId, item);
+      : decideRecord(store, userId, item, rejectionCounts);
   if (code) {
     return createFailure(code);
   }
@@ -131,7 +145,7 @@ function decideItem(store, userId, item, earlierStatuses) {
   return { status: 201 };
 }
 
-export function pushItems(store, { userId }, { items }) {
+export function pushItems(store, { userId }, { items, rejectionCounts }) {
   if (items.length > MAX_PUSH_ITEM_COUNT) {
     return createErrorResponse('invalid_input');
   }
@@ -139,7 +153,10 @@ export function pushItems(store, { userId }, { items }) {
   for (const item of items) {
     itemStatuses.push({
       id: item.id ?? null,
-      ...decideItem(store, userId, item, itemStatuses),
+      ...decideItem(store, userId, item, {
+        earlierStatuses: itemStatuses,
+        rejectionCounts,
+      }),
     });
   }
   return createJsonResponse({ itemStatuses });

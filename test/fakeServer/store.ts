@@ -34,6 +34,7 @@ export function createStore(getNow) {
     accessCodes: [],
     sessions: [],
     pushedItemsById: new Map(),
+    refusalsById: new Map(),
     filesByAttachmentId: new Map(),
     partialUploadsById: new Map(),
     /** A counter in the form of a timestamp, so that a frozen test clock still orders changes. */

@@ -110,6 +110,13 @@ export const FAULT_STEPS = [
   ],
   [1.5, { name: 'expire tokens', run: expireTokens }],
   [1.5, { name: 'late commit', run: commitLate }],
+  [
+    1,
+    {
+      name: 'deliver delayed requests',
+      run: ({ link }) => link.deliverDelayedRequests(),
+    },
+  ],
   [0.3, { name: 'lose a file', run: loseFile }],
   [
     0.3,

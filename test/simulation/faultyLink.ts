@@ -17,6 +17,14 @@ const FAULTS = {
   duplicate: async ({ send, body }) =>
     (await Promise.all([send(body), send(body)]))[1],
   repeat: ({ send, body }) => send(body).then(() => send(body)),
+  delayedCopy({ send, body, delayedSends }) {
+    delayedSends.push(() => send(body));
+    return send(body);
+  },
+  delayedRequest({ send, body, delayedSends }) {
+    delayedSends.push(() => send(body));
+    return failRequest();
+  },
   cutBody: ({ send, body }) =>
     send(body.subarray(0, Math.floor(body.length / 2))).then(failRequest),
   errorBeforeServer: () =>
@@ -39,6 +47,7 @@ const FAULTS = {
 export function createFaultyLink({ environment, countEvent }) {
   const agent = new Agent({ keepAlive: true });
   const requestsInFlight = new Set();
+  const delayedSends = [];
 
   async function sendToServer(url, { method, headers }, body) {
     const response = await new Promise((resolve, reject) => {
@@ -97,9 +106,13 @@ export function createFaultyLink({ environment, countEvent }) {
       return FAULTS[faultName]({
         body,
         clock,
+        delayedSends,
         send: sentBody => forwardRequest(request, sentBody),
       });
     },
+    /** The phones have long given up on these requests, so the responses go nowhere. */
+    deliverDelayedRequests: () =>
+      Promise.allSettled(delayedSends.splice(0).map(send => send())),
     waitUntilIdle: () => Promise.allSettled(requestsInFlight),
     close: () => agent.destroy(),
   };

@@ -61,6 +61,7 @@ async function stopFaults({ link, phones }) {
     phone.services.network.setState({ isOnline: true });
   }
   await Promise.all(phones.map(phone => phone.waitUntilIdle()));
+  await link.deliverDelayedRequests();
   await link.waitUntilIdle();
 }
 

@@ -1,3 +1,4 @@
+import { discardRecord } from '../../../src/usecases/discardRecord';
 import { createJsonResponse } from '../../fakeServer/responses';
 import { dropResponse, setUpPhone } from './setUpPhone';
 
@@ -79,6 +80,39 @@ test('a record refused as closed is sent by itself after a reopen, with its phot
 
   expect(await phone.listRows('outbox')).toEqual([]);
   expect(server.store.filesByAttachmentId.size).toBe(1);
+});
+
+test('a delayed copy of a refused request does not store a discarded record', async () => {
+  const { server, phone, activity } = await setUpPhone();
+  server.completeActivity(activity);
+  let delayedCopy;
+  const removeFault = server.intercept('/sync/push', (request, forward) => {
+    delayedCopy = request.clone();
+    return forward();
+  });
+  const recordId = await phone.createUpdate(activity, {
+    files: [{ bytes: 100 }],
+  });
+  removeFault();
+  await discardRecord(phone.getContext(), recordId);
+  server.reopenActivity(activity);
+
+  await server.fetch(delayedCopy);
+
+  expect(server.store.updates).toEqual([]);
+});
+
+test('a record whose refusal was lost is stored after a reopen', async () => {
+  const { server, phone, activity } = await setUpPhone();
+  server.completeActivity(activity);
+  const removeFault = server.intercept('/sync/push', dropResponse);
+  await phone.logTime(activity, 90);
+  removeFault();
+  server.reopenActivity(activity);
+
+  await phone.syncNow();
+
+  expect(server.store.timeEntries).toMatchObject([{ minutes: 90 }]);
 });
 
 test('a record refused as closed is not resent for an activity that left the list', async () => {

@@ -138,6 +138,24 @@ test('a record that fails every request does not hold back its batch', async () 
   ]);
 });
 
+test('a record that fills a request and always fails does not hold back the queue', async () => {
+  const { server, phone, activity } = await setUpPhone({ isOnline: false });
+  const blockedId = await phone.createUpdate(activity, {
+    body: 'a'.repeat(64_000),
+  });
+  await phone.logTime(activity, 20);
+  server.intercept('/sync/push', async (request, forward) =>
+    (await request.clone().text()).includes(blockedId)
+      ? new Response('<html>Too large</html>', { status: 413 })
+      : forward(),
+  );
+
+  await phone.setNetwork({ isOnline: true });
+  await exhaustRetries(phone);
+
+  expect(server.store.timeEntries).toMatchObject([{ minutes: 20 }]);
+});
+
 test('a request that hangs times out, and the next cycle runs', async () => {
   const { server, phone, activity } = await setUpPhone({ isOnline: false });
   await phone.logTime(activity, 90);

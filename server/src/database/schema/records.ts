@@ -181,6 +181,8 @@ export const recordRefusals = pgTable(
     activityId: uuid(),
     recordType: text().notNull(),
     code: text().$type<ErrorCode>().notNull(),
+    /** The highest `rejectionCounts` value with which the record was refused. */
+    rejectionCount: integer().notNull().default(0),
     refusedAt: defineTimestamp().notNull(),
     dismissedAt: defineTimestamp(),
   },

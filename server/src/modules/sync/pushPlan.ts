@@ -14,7 +14,7 @@ import {
 } from './itemRules';
 import type { MalformedItem } from './pushItems';
 import type { AcceptedItem, Refusal } from './pushRepository';
-import type { ItemStatus, PushItem } from './pushSchemas';
+import type { ItemStatus, PushItem, RejectionCounts } from './pushSchemas';
 import type {
   PushActivity,
   PushState,
@@ -33,6 +33,7 @@ export interface PushPlan {
 interface Batch {
   userId: string;
   today: CalendarDate;
+  rejectionCounts: RejectionCounts | undefined;
   state: PushState;
   plan: PushPlan;
 }
@@ -63,13 +64,20 @@ function createFailureStatus(
 }
 
 function refuseItem(
-  { state, plan }: Batch,
+  { state, plan, rejectionCounts }: Batch,
   item: Pick<Refusal, 'id' | 'type'> & { activityId?: string | null },
   violation: Violation,
 ): ItemStatus {
   const { id, type } = item;
   const activityId = state.activitiesById[item.activityId ?? '']?.id ?? null;
-  plan.refusalsById.set(id, { id, type, activityId, ...violation });
+  const rejectionCount = rejectionCounts?.[id] ?? 0;
+  plan.refusalsById.set(id, {
+    id,
+    type,
+    activityId,
+    rejectionCount,
+    ...violation,
+  });
   return createFailureStatus(id, violation);
 }
 
@@ -131,6 +139,25 @@ function decideAttachment(
     : acceptItem(batch, item, activityId);
 }
 
+/**
+ * The author of a refused record may correct or discard it, so a delayed copy of an earlier request
+ * must not store it. Only a request that was made after the refusal arrived has a higher count.
+ */
+function checkEarlierRefusal(
+  { state, rejectionCounts }: Batch,
+  { id }: PushItem,
+): Violation | null {
+  const refusal = state.refusalsById[id];
+  return refusal &&
+    rejectionCounts &&
+    (rejectionCounts[id] ?? 0) <= refusal.rejectionCount
+    ? {
+        code: refusal.code,
+        message: `rejectionCounts: must exceed ${refusal.rejectionCount} for this refused record`,
+      }
+    : null;
+}
+
 function decideItem(batch: Batch, item: PushItem): ItemStatus {
   const storableItem = removeHiddenAnswers(item, batch.state);
   const stored = batch.state.storedItemsById[item.id];
@@ -149,7 +176,9 @@ function decideItem(batch: Batch, item: PushItem): ItemStatus {
   if (item.type === 'attachment') {
     return decideAttachment(batch, item);
   }
-  const violation = checkActivityItem(item, batch.state, batch.today);
+  const violation =
+    checkActivityItem(item, batch.state, batch.today) ??
+    checkEarlierRefusal(batch, item);
   return violation
     ? refuseItem(batch, item, violation)
     : acceptItem(batch, storableItem, item.activityId);

@@ -9,6 +9,7 @@ export interface Refusal {
   type: PushItem['type'];
   activityId: string | null;
   code: ErrorCode;
+  rejectionCount: number;
 }
 
 interface Author {
@@ -94,11 +95,14 @@ export async function insertItems(
 
 // A retry that is refused for the same reason leaves a dismissed refusal dismissed.
 const upsertRefusalRows = defineStatement(`
-  insert into record_refusals (org_id, user_id, refused_at, record_id, record_type, activity_id, code)
-  select $1, $2, $3, * from json_to_recordset($4) as refusal (id uuid, type text, "activityId" uuid, code text)
+  insert into record_refusals (org_id, user_id, refused_at, record_id, record_type, activity_id, code, rejection_count)
+  select $1, $2, $3, * from json_to_recordset($4)
+    as refusal (id uuid, type text, "activityId" uuid, code text, "rejectionCount" integer)
   on conflict (user_id, record_id) do update
-  set code = excluded.code, refused_at = excluded.refused_at, dismissed_at = null
-  where record_refusals.code <> excluded.code
+  set code = excluded.code, rejection_count = greatest(record_refusals.rejection_count, excluded.rejection_count),
+    refused_at = case when record_refusals.code = excluded.code then record_refusals.refused_at else excluded.refused_at end,
+    dismissed_at = case when record_refusals.code = excluded.code then record_refusals.dismissed_at end
+  where record_refusals.code <> excluded.code or record_refusals.rejection_count < excluded.rejection_count
 `);
 
 export async function upsertRefusals(

@@ -102,8 +102,19 @@ export const itemIdentitySchema = z
   })
   .catch({ id: null, type: null, activityId: null });
 
+const rejectionCountsSchema = z
+  .record(z.uuid(), z.int32().min(0))
+  .describe(
+    'By record id, how many refusals of the record the sender has received; 0 for an absent id. A refused record is accepted only with a higher count than it was refused with. Without this field the check is skipped.',
+  );
+
+export type RejectionCounts = z.output<typeof rejectionCountsSchema>;
+
 export function createPushBodySchema<Item extends z.ZodType>(item: Item) {
-  return z.object({ items: z.array(item).max(MAX_PUSH_ITEM_COUNT) });
+  return z.object({
+    items: z.array(item).max(MAX_PUSH_ITEM_COUNT),
+    rejectionCounts: rejectionCountsSchema.optional(),
+  });
 }
 
 export const itemStatusSchema = z

@@ -10,7 +10,7 @@ import { addMilliseconds } from '../auth/tokens';
 import { listPushKeys, parseItem, type MalformedItem } from './pushItems';
 import { FIELD_ACTIONS, planPush, type PushPlan } from './pushPlan';
 import { deleteRefusals, insertItems, upsertRefusals } from './pushRepository';
-import type { PushItem } from './pushSchemas';
+import type { PushItem, RejectionCounts } from './pushSchemas';
 import { lockUserAndActivities, readPushState } from './pushStateRepository';
 
 /** Queued work is accepted this long after its author lost access to the activity or its template. */
@@ -47,6 +47,7 @@ function storeBatch(
   context: AppContext,
   actor: Actor,
   items: (PushItem | MalformedItem)[],
+  rejectionCounts: RejectionCounts | undefined,
 ): Promise<PushPlan> {
   const { userId } = actor;
   const now = context.getNow();
@@ -62,6 +63,7 @@ function storeBatch(
     const plan = planPush(items, {
       userId,
       state,
+      rejectionCounts,
       today: getLatestDateOnEarth(now),
     });
 
@@ -76,7 +78,7 @@ function storeBatch(
     await deleteRefusals(
       connection,
       userId,
-      state.refusedIds.filter(id =>
+      Object.keys(state.refusalsById).filter(id =>
         plan.acceptedItems.some(item => item.id === id),
       ),
     );
@@ -88,16 +90,20 @@ export async function pushItems(
   context: AppContext,
   actor: Actor,
   inputs: unknown[],
+  rejectionCounts?: RejectionCounts,
 ) {
   const items = inputs.map(parseItem);
-  const { itemStatuses } = await storeBatch(context, actor, items).catch(
-    error => {
-      // A concurrent push stored one of the ids. The second attempt reads it and answers for that item alone.
-      if (isUniqueViolation(error)) {
-        return storeBatch(context, actor, items);
-      }
-      throw error;
-    },
-  );
+  const { itemStatuses } = await storeBatch(
+    context,
+    actor,
+    items,
+    rejectionCounts,
+  ).catch(error => {
+    // A concurrent push stored one of the ids. The second attempt reads it and answers for that item alone.
+    if (isUniqueViolation(error)) {
+      return storeBatch(context, actor, items, rejectionCounts);
+    }
+    throw error;
+  });
   return { itemStatuses };
 }

@@ -5,6 +5,7 @@ import type {
 } from '@waypost/domain';
 import { getOnlyRow } from '../../database/queries';
 import { defineStatement, type Connection } from '../../database/statements';
+import type { Refusal } from './pushRepository';
 import type { PushItem } from './pushSchemas';
 
 export interface PushActivity {
@@ -32,7 +33,7 @@ export interface PushState {
   minutesByDate: Record<CalendarDate, number>;
   /** Keyed by `<templateId>/<version>`. */
   fieldsByVersion: Record<string, TemplateField[]>;
-  refusedIds: string[];
+  refusalsById: Record<string, Pick<Refusal, 'code' | 'rejectionCount'>>;
 }
 
 export interface PushKeys {
@@ -108,7 +109,8 @@ const selectState = defineStatement<PushState>(`
     (select coalesce(json_object_agg(date, minutes), '{}') from day) as "minutesByDate",
     (select coalesce(json_object_agg(template_id || '/' || version, fields), '{}') from template_versions
       where org_id = $1 and template_id = any($7) and version = any($8)) as "fieldsByVersion",
-    array(select record_id from record_refusals where user_id = $2 and record_id = any($4)) as "refusedIds"
+    (select coalesce(json_object_agg(record_id, json_build_object('code', code, 'rejectionCount', rejection_count)), '{}')
+      from record_refusals where user_id = $2 and record_id = any($4)) as "refusalsById"
 `);
 
 /** A statement of its own after the locks, so that it sees what the previous lock holder committed. */

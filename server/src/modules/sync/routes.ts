@@ -31,7 +31,8 @@ export const syncRoutes = [
         },
       },
     },
-    ({ context, actor, body }) => pushItems(context, actor, body.items),
+    ({ context, actor, body }) =>
+      pushItems(context, actor, body.items, body.rejectionCounts),
   ),
   defineRoute(
     {
