@@ -2,6 +2,7 @@ import type { z } from 'zod';
 import { ApiError } from '../errors';
 
 const MAX_DETAIL_COUNT = 20;
+const MAX_FIELD_LENGTH = 200;
 
 /** Throws `invalid_input`, naming each invalid field. */
 export function parseInput<Schema extends z.ZodType>(
@@ -15,10 +16,20 @@ export function parseInput<Schema extends z.ZodType>(
   throw createInputError(parsed.error);
 }
 
+/** A path can hold a key of the input, and the message that quotes it may be stored. */
+function formatField(path: PropertyKey[]): string {
+  return (
+    path
+      .join('.')
+      .slice(0, MAX_FIELD_LENGTH)
+      .replace(/[\p{Control}\p{Surrogate}]/gu, '\uFFFD') || 'body'
+  );
+}
+
 export function createInputError({ issues }: z.ZodError): ApiError {
   const details = issues
     .slice(0, MAX_DETAIL_COUNT)
-    .map(({ path, message }) => ({ field: path.join('.') || 'body', message }));
+    .map(({ path, message }) => ({ field: formatField(path), message }));
   return new ApiError(
     'invalid_input',
     details.map(({ field, message }) => `${field}: ${message}`).join('; '),

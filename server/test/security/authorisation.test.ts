@@ -6,14 +6,14 @@ import { ROUTE_CASES } from './routeCases';
 import { sendRequest } from './sendRequest';
 import { createTenant, listTenantRows } from './tenant';
 
-const server = await setUpServer();
+const server = await setUpServer({ SIGN_IN_FAILURE_LIMIT: '1000000' });
 const FOREIGN_ROLES = {
   foreignCoordinator: 'coordinator',
   foreignWorker: 'worker',
   foreignWriteKey: 'writeKey',
 };
 const REFUSAL_STATUSES = [403, 404, 422];
-/** An attachment's parent and a record's files are in its own batch; the sync tests cover other people's. */
+/** These name an item of the same push, not a stored row. */
 const BATCH_ID_NAMES = ['resultId'];
 
 /** A push answers 200 and refuses per item, so the status of its first item counts. */

@@ -89,7 +89,7 @@ const WRONG_TYPES = [
 ];
 
 /** Values that are invalid, or valid at the edge of what JavaScript and PostgreSQL represent. */
-export const MALFORMED_VALUES = [
+const MALFORMED_VALUES = [
   ...TEXTS,
   ...DATES,
   ...['0000-01', '0001-01', '2026-13', '9999-12'],
@@ -100,10 +100,19 @@ export const MALFORMED_VALUES = [
   ...WRONG_TYPES,
 ];
 
-export const malformedValue = fc.oneof(
-  { weight: 9, arbitrary: fc.constantFrom(...MALFORMED_VALUES) },
-  { weight: 1, arbitrary: fc.jsonValue({ stringUnit: 'binary' }) },
-);
+/** Up to `valueCount` distinct listed values, and one arbitrary JSON value. */
+export function createMalformedValues(valueCount) {
+  const length = Math.min(valueCount, MALFORMED_VALUES.length);
+  return fc
+    .tuple(
+      fc.shuffledSubarray(MALFORMED_VALUES, {
+        minLength: length,
+        maxLength: length,
+      }),
+      fc.jsonValue({ stringUnit: 'binary' }),
+    )
+    .map(([listedValues, jsonValue]) => [...listedValues, jsonValue]);
+}
 
 const MALFORMED_HEADERS = [
   { 'Content-Type': undefined },
@@ -145,12 +154,10 @@ export function createDamagedRequest({
       fc
         .tuple(index, bytes)
         .map(insertion => ({ content: insertBytes(content, ...insertion) })),
-      fc
-        .constantFrom(...MALFORMED_HEADERS)
-        .map(headers => ({
-          content,
-          headers: { ...request.headers, ...headers },
-        })),
+      fc.constantFrom(...MALFORMED_HEADERS).map(headers => ({
+        content,
+        headers: { ...request.headers, ...headers },
+      })),
     )
     .map(damage => ({ ...request, ...damage }));
 }

@@ -21,17 +21,18 @@ function resolveSchema(schema) {
     : schema;
 }
 
-/** Lists each input below `schema` as `{path, format}`. An array is represented by its first item. */
+/** Lists each input below `schema` as `{path, format, isEnum}`. An array is represented by its first item. */
 function listSchemaInputs(reference, path) {
   const {
     format,
+    enum: options,
     properties = {},
     items,
     anyOf = [],
     oneOf = [],
   } = resolveSchema(reference);
   return [
-    { path, format },
+    { path, format, isEnum: Boolean(options) },
     ...Object.entries(properties).flatMap(([name, property]) =>
       listSchemaInputs(property, [...path, name]),
     ),

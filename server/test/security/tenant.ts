@@ -50,6 +50,10 @@ async function createPeople(server, marker) {
     .set({ passwordHash })
     .where(eq(tables.users.email, email))
     .returning();
+  await database
+    .update(tables.organisations)
+    .set({ iatiIdentifier: 'XM-1', iatiOrganisationType: '21' })
+    .where(eq(tables.organisations.id, coordinator.orgId));
   const [worker, leader, otherLeader, unusedUser, otherCoordinator] =
     await Promise.all(
       ['worker', 'leader', 'leader', 'worker', 'coordinator'].map(role =>
