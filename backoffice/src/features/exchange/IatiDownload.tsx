@@ -6,6 +6,7 @@ import { api, fetchClient } from '../../api/client';
 import { Icon } from '../../components/Icon';
 import { QueryContent } from '../../components/QueryContent';
 import { SectionCard } from '../../components/SectionCard';
+import { RowsSkeleton } from '../../components/Skeletons';
 import { DownloadStatus } from '../reports/download/DownloadStatus';
 import { useDownload } from '../reports/download/useDownload';
 
@@ -43,7 +44,7 @@ export function IatiDownload() {
   };
   return (
     <SectionCard title={t('exchange.download.title')}>
-      <QueryContent query={query}>
+      <QueryContent query={query} skeleton={<RowsSkeleton rowCount={2} />}>
         {({
           isOrganisationIdentified,
           projectCount,

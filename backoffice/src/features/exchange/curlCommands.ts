@@ -1,8 +1,12 @@
 const KEY_VARIABLE = '$WAYPOST_API_KEY';
 
 const EXAMPLE_BODY = `{"projects": [{
-    "externalRef": "example-1", "name": "Example project", "startDate": "2027-01-04",
-    "activities": [{"externalRef": "example-1a", "title": "Example activity", "startDate": "2027-01-11"}]
+    "externalRef": "example-1", "name": "Example project",
+    "startDate": "2027-01-04",
+    "activities": [{
+      "externalRef": "example-1a", "title": "Example activity",
+      "startDate": "2027-01-11"
+    }]
   }]}`;
 
 function formatCommand(apiKey: string, ...options: string[]) {

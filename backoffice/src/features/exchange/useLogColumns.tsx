@@ -27,7 +27,7 @@ function LogDetails({
   return isKeyRefused ? (
     t(`exchange.log.${status}`)
   ) : (
-    <Stack gap={0} miw="24ch" maw="52ch">
+    <Stack gap={0} miw="16ch" maw="52ch">
       <Text>{t(`errors.${status}`)}</Text>
       <Text size="xs" c="dimmed" lang="en" style={{ overflowWrap: 'anywhere' }}>
         <bdi>{message}</bdi>
@@ -43,7 +43,11 @@ export function useLogColumns(): DataTableColumn<ExchangeLog>[] {
     {
       accessor: 'at',
       title: t('settings.audit.when'),
-      render: ({ at }) => <Text c="dimmed">{formatDateTime(at)}</Text>,
+      render: ({ at }) => (
+        <Text c="dimmed" miw="12ch">
+          {formatDateTime(at)}
+        </Text>
+      ),
     },
     {
       accessor: 'apiKeyName',
