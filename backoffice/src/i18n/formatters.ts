@@ -53,6 +53,9 @@ export function createFormatters(languageTag: string, getNow: () => Date) {
   return {
     formatDate,
     formatRelativeTime,
+    /** For a chart's axis, which has no room for the year. */
+    formatDayAndMonth: (date: CalendarDate) =>
+      formatCalendarDate(date, languageTag, { day: 'numeric', month: 'short' }),
     formatFullDate: (date: CalendarDate) =>
       formatCalendarDate(date, languageTag, { dateStyle: 'medium' }),
     formatDateTime: (timestamp: string) =>

@@ -24,13 +24,9 @@ body {
 }
 
 /* Typed text takes its own direction. Mantine would put `dir="auto"` on the wrapper, which has no text. */
-.mantine-TextInput-input,
+.mantine-TextInput-input:not([inputmode='decimal']),
 .mantine-Textarea-input {
   unicode-bidi: plaintext;
-}
-
-.mantine-Textarea-input {
-  text-align: start;
 }
 
 .mantine-Checkbox-input:not(:checked, [data-indeterminate]) {

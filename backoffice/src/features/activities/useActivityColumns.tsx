@@ -8,7 +8,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 type Activity = Schemas['Activity'];
 
 /** Narrow windows drop some columns, so that the status stays in view. */
-function createMinWidthQuery(breakpoint: 'md' | 'lg') {
+function createMinWidthQuery(breakpoint: 'md' | 'lg' | 'xl') {
   return ({ breakpoints }: MantineTheme) =>
     `(min-width: ${breakpoints[breakpoint]})`;
 }
@@ -74,7 +74,7 @@ export function useActivityColumns(
     },
     {
       accessor: 'locationName',
-      visibleMediaQuery: createMinWidthQuery('lg'),
+      visibleMediaQuery: createMinWidthQuery('xl'),
       title: t('activities.fields.location'),
       render: ({ locationName }) => renderName(locationName),
     },
@@ -86,7 +86,7 @@ export function useActivityColumns(
     },
     {
       accessor: 'plannedHours',
-      visibleMediaQuery: createMinWidthQuery('lg'),
+      visibleMediaQuery: createMinWidthQuery('xl'),
       title: t('activities.plannedColumn'),
       render: ({ plannedHours }) => (
         <Text ta="end" pe="lg" c={plannedHours ? undefined : 'dimmed'}>

@@ -2,7 +2,6 @@ import '@mantine/charts/styles.layer.css';
 import { BarChart } from '@mantine/charts';
 import { useDirection } from '@mantine/core';
 import { spacing } from '@waypost/design-tokens';
-import { formatCalendarDate } from '@waypost/domain';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
 
@@ -12,13 +11,10 @@ interface DailyTimeChartProps {
 
 export function DailyTimeChart({ days }: DailyTimeChartProps) {
   const { t } = useTranslation();
-  const { formatHours, formatNumber, languageTag } = useFormatters();
+  const { formatHours, formatNumber, formatDayAndMonth } = useFormatters();
   const isRightToLeft = useDirection().dir === 'rtl';
   const data = days.map(({ date, minutes }) => ({
-    day: formatCalendarDate(date, languageTag, {
-      day: 'numeric',
-      month: 'short',
-    }),
+    day: formatDayAndMonth(date),
     hours: minutes / 60,
   }));
   return (

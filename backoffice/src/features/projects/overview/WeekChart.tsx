@@ -18,7 +18,7 @@ interface WeekChartProps {
 
 export function WeekChart({ weeks, selectedDate, onSelect }: WeekChartProps) {
   const { t } = useTranslation();
-  const { formatDate, formatNumber } = useFormatters();
+  const { formatDate, formatDayAndMonth, formatNumber } = useFormatters();
   const selectedRef = useRef<HTMLButtonElement>(null);
   const maxCount = Math.max(
     ...weeks.map(({ statusCounts }) => sumStatusCounts(statusCounts)),
@@ -32,7 +32,6 @@ export function WeekChart({ weeks, selectedDate, onSelect }: WeekChartProps) {
     <div className={classes.weeks}>
       {weeks.map(({ startDate, statusCounts }) => {
         const count = sumStatusCounts(statusCounts);
-        const date = formatDate(startDate);
         const isSelected = startDate === selectedDate;
         return (
           <UnstyledButton
@@ -41,7 +40,7 @@ export function WeekChart({ weeks, selectedDate, onSelect }: WeekChartProps) {
             className={classes.week}
             aria-pressed={isSelected}
             aria-label={t('projects.weekSummary', {
-              date,
+              date: formatDate(startDate),
               activityCount: count,
             })}
             onClick={() => onSelect(startDate)}
@@ -65,7 +64,7 @@ export function WeekChart({ weeks, selectedDate, onSelect }: WeekChartProps) {
                 ))}
               </span>
             </span>
-            {date}
+            {formatDayAndMonth(startDate)}
           </UnstyledButton>
         );
       })}
