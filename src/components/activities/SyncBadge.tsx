@@ -5,6 +5,7 @@ import { Badge } from '../ui/Badge';
 const APPEARANCES = {
   pending: { tone: 'neutral', icon: 'clock-outline' },
   failed: { tone: 'error', icon: 'alert-circle-outline' },
+  incomplete: { tone: 'neutral', icon: 'cloud-alert-outline' },
   synced: { tone: 'success', icon: 'cloud-check-outline' },
 } as const;
 
