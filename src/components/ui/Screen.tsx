@@ -1,5 +1,11 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, type ReactNode, type Ref } from 'react';
+import {
+  useContext,
+  useImperativeHandle,
+  useRef,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -7,6 +13,7 @@ import {
   type ScrollViewProps,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useKeyboardScroll } from '../../hooks/useKeyboardScroll';
 import { createStyleHook } from '../../theme/createStyleHook';
 
 interface ScreenProps {
@@ -40,13 +47,19 @@ export function Screen({ header, footer, children }: ScreenProps) {
 
 /** The padded, scrolling content of a `Screen`. */
 export function ScrollContent({
+  ref,
   contentContainerStyle,
   ...scrollProps
 }: ScrollViewProps & { ref?: Ref<ScrollView> }) {
   const styles = useStyles();
+  const scrollRef = useRef<ScrollView>(null);
+  const keyboardProps = useKeyboardScroll(scrollRef);
+  useImperativeHandle(ref, () => scrollRef.current!);
   return (
     <ScrollView
+      ref={scrollRef}
       keyboardShouldPersistTaps="handled"
+      {...keyboardProps}
       {...scrollProps}
       contentContainerStyle={[styles.content, contentContainerStyle]}
     />
