@@ -41,15 +41,25 @@ export function createFormatters(
     minute: '2-digit',
   });
 
+  // Hermes builds each `DateTimeFormat` in platform code, which is too slow for every row of a list.
+  const dateTextsByKey = new Map<string, string>();
+
   /** Adds the year to a date outside the current one. */
   function formatDate(date: CalendarDate, style: DateStyle = 'short'): string {
     const needsYear =
       style !== 'weekdayOnly' &&
       !date.startsWith(String(getNow().getFullYear()));
-    return formatCalendarDate(date, languageTag, {
-      ...DATE_STYLES[style],
-      ...(needsYear && { year: 'numeric' }),
-    });
+    const key = `${date} ${style} ${needsYear}`;
+    const text =
+      dateTextsByKey.get(key) ??
+      formatCalendarDate(date, languageTag, {
+        ...DATE_STYLES[style],
+        ...(needsYear && { year: 'numeric' }),
+        // Saudi Arabia's default is the Hijri calendar, whose months are not those that the app lists.
+        calendar: 'gregory',
+      });
+    dateTextsByKey.set(key, text);
+    return text;
   }
 
   /** Today, Yesterday, Tomorrow, or the date. */
