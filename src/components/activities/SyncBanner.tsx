@@ -34,7 +34,12 @@ function useProblem(
     };
   }
   if (isStorageFull) {
-    return { tone: 'error', icon: 'harddisk', ...getTexts('storageFull') };
+    return {
+      tone: 'error',
+      icon: 'harddisk',
+      onPress: () => navigation.navigate('Storage'),
+      ...getTexts('storageFull'),
+    };
   }
   if (isClockWrong) {
     return {

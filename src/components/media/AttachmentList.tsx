@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native-paper';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useOpenAttachment } from '../../hooks/useOpenAttachment';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
@@ -8,6 +7,7 @@ import { SyncBadge } from '../activities/SyncBadge';
 import { Badge } from '../ui/Badge';
 import { ListCard } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
+import { Spinner } from '../ui/Spinner';
 import { AttachmentThumbnail } from './AttachmentThumbnail';
 
 function UploadBadge({
@@ -72,7 +72,7 @@ export function AttachmentList({
           leading={<AttachmentThumbnail attachment={attachment} />}
           trailing={
             attachment.id === downloadingId ? (
-              <ActivityIndicator />
+              <Spinner />
             ) : (
               <UploadBadge attachment={attachment} />
             )

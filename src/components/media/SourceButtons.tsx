@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 import type { AttachmentPicker } from '../../hooks/useAttachmentPicker';
 import type { MediaSource } from '../../services/mediaPicker';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { useTheme } from '../../theme/theme';
 import { Icon } from '../ui/Icon';
+import { Spinner } from '../ui/Spinner';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { PickProblemNotice } from './PickProblemNotice';
@@ -58,7 +58,7 @@ export function SourceButtons({
             style={[styles.button, { flexBasis }]}
           >
             {lastPick?.isPending && lastPick.request.source === source ? (
-              <ActivityIndicator size={iconSizes.lg} />
+              <Spinner size={iconSizes.lg} />
             ) : (
               <Icon name={SOURCE_ICONS[source]} size="lg" color="info" />
             )}

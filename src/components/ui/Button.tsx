@@ -1,8 +1,8 @@
 import type { StyleProp, ViewStyle } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { useTheme } from '../../theme/theme';
 import { Icon, type IconName } from './Icon';
+import { Spinner } from './Spinner';
 import { getColor, Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -46,10 +46,7 @@ export function Button({
       style={[styles.button, styles[variant], style]}
     >
       {isLoading ? (
-        <ActivityIndicator
-          size={theme.iconSizes.md}
-          color={getColor(theme, color)}
-        />
+        <Spinner size={theme.iconSizes.md} color={getColor(theme, color)} />
       ) : (
         icon && <Icon name={icon} color={color} />
       )}

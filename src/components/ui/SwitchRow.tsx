@@ -1,4 +1,5 @@
 import { Switch } from 'react-native-paper';
+import { useTheme } from '../../theme/theme';
 import type { IconName } from './Icon';
 import { ListRow } from './ListRow';
 
@@ -10,12 +11,18 @@ interface SwitchRowProps {
 }
 
 export function SwitchRow({ icon, title, isOn, onChange }: SwitchRowProps) {
+  const { colors, tones } = useTheme();
   return (
     <ListRow
       icon={icon}
       title={title}
       trailing={
-        <Switch aria-label={title} value={isOn} onValueChange={onChange} />
+        <Switch
+          aria-label={title}
+          value={isOn}
+          onValueChange={onChange}
+          trackColor={{ false: colors.inputOutline, true: tones.info.accent }}
+        />
       }
     />
   );

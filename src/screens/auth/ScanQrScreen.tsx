@@ -1,11 +1,11 @@
 import { colors as palettes } from '@waypost/design-tokens';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 import { Button } from '../../components/ui/Button';
 import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
 import { Notice } from '../../components/ui/Notice';
 import { Screen } from '../../components/ui/Screen';
+import { Spinner } from '../../components/ui/Spinner';
 import { Text } from '../../components/ui/Text';
 import { TopBar } from '../../components/ui/TopBar';
 import { useServices } from '../../hooks/useAppContext';
@@ -62,9 +62,7 @@ export function ScanQrScreen({ navigation }: StackScreenProps<'ScanQr'>) {
       />
       <View style={[StyleSheet.absoluteFill, styles.overlay]}>
         <View style={styles.frame}>
-          {isPending && (
-            <ActivityIndicator size="large" color={palettes.light.surface} />
-          )}
+          {isPending && <Spinner size="large" color={palettes.light.surface} />}
         </View>
       </View>
       {unconfirmedCredential && (

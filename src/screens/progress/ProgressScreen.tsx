@@ -4,7 +4,7 @@ import { RecentDaysCard } from '../../components/activities/progress/RecentDaysC
 import { SyncedList } from '../../components/activities/SyncedList';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { QueryView } from '../../components/ui/QueryView';
-import { Screen } from '../../components/ui/Screen';
+import { Screen, ScrollContent } from '../../components/ui/Screen';
 import { TopBar } from '../../components/ui/TopBar';
 import { useProgress } from '../../hooks/useProgress';
 
@@ -13,25 +13,25 @@ export function ProgressScreen() {
   const query = useProgress();
   return (
     <Screen header={<TopBar variant="tab" title={t('common.tabs.Progress')} />}>
-      <SyncedList
-        ListHeaderComponent={
-          <QueryView query={query}>
-            {({ recentDays }) => <RecentDaysCard days={recentDays} />}
-          </QueryView>
-        }
-        ListEmptyComponent={
-          query.data && (
+      {query.data ? (
+        <SyncedList
+          ListHeaderComponent={<RecentDaysCard days={query.data.recentDays} />}
+          ListEmptyComponent={
             <EmptyState
               icon="chart-donut"
               title={t('progress.empty.title')}
               message={t('progress.empty.message')}
             />
-          )
-        }
-        data={query.data?.projects}
-        keyExtractor={project => project.id}
-        renderItem={({ item }) => <ProjectCard project={item} />}
-      />
+          }
+          data={query.data.projects}
+          keyExtractor={project => project.id}
+          renderItem={({ item }) => <ProjectCard project={item} />}
+        />
+      ) : (
+        <ScrollContent>
+          <QueryView query={query}>{() => null}</QueryView>
+        </ScrollContent>
+      )}
     </Screen>
   );
 }

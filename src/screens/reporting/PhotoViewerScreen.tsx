@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 import { ZoomablePhoto } from '../../components/media/ZoomablePhoto';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { IconButton } from '../../components/ui/IconButton';
 import { Screen, ScrollContent } from '../../components/ui/Screen';
+import { Spinner } from '../../components/ui/Spinner';
 import { Text } from '../../components/ui/Text';
 import { TopBar } from '../../components/ui/TopBar';
 import {
@@ -29,7 +29,7 @@ function PhotoPage({ photo, onSwipe }: PhotoPageProps) {
   const [isUnreadable, setIsUnreadable] = useState(false);
   if (isLoading) {
     return (
-      <ActivityIndicator
+      <Spinner
         size="large"
         aria-label={t('reporting.files.downloading')}
         style={styles.canvas}

@@ -11,6 +11,7 @@ interface QueueCardProps {
   leading: ReactNode;
   title: string;
   subtitle: string;
+  caption?: string;
   trailing?: ReactNode;
   onPress?: () => void;
   actions?: { label: string; onPress: () => void }[];
@@ -36,6 +37,7 @@ export function QueueCard({
   leading,
   title,
   subtitle,
+  caption,
   trailing,
   onPress,
   actions = [],
@@ -57,6 +59,11 @@ export function QueueCard({
           <Text size="sm" color="textMuted" numberOfLines={2}>
             {subtitle}
           </Text>
+          {caption && (
+            <Text size="sm" color="textMuted">
+              {caption}
+            </Text>
+          )}
         </View>
       </Summary>
       {children}

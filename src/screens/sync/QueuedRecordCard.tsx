@@ -62,7 +62,8 @@ export function QueuedRecordCard({ record, onDiscard }: QueuedRecordCardProps) {
       title={
         minutes === null ? typeName : `${typeName} · ${formatDuration(minutes)}`
       }
-      subtitle={`${record.activityTitle ?? t('sync.unknownActivity')} · ${formatTimestamp(record.createdAt)}`}
+      subtitle={record.activityTitle ?? t('sync.unknownActivity')}
+      caption={formatTimestamp(record.createdAt)}
       trailing={<SyncBadge state={failureCause ? 'failed' : 'pending'} />}
       onPress={viewRecord}
       actions={actions}

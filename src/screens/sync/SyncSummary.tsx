@@ -29,11 +29,17 @@ function useSummaryState({
 }: SyncSummaryProps): keyof typeof APPEARANCES {
   const { isOnline } = useNetworkState();
   return useSyncStatus(
-    ({ isSessionExpired, isSyncing, activeUpload, lastSyncAt }) => {
+    ({
+      isSessionExpired,
+      isStorageFull,
+      isSyncing,
+      activeUpload,
+      lastSyncAt,
+    }) => {
       if (!isOnline) {
         return 'offline';
       }
-      if (isSessionExpired) {
+      if (isSessionExpired || isStorageFull) {
         return 'paused';
       }
       if (isSyncing || activeUpload) {
