@@ -1,6 +1,21 @@
 import initializeSqlite from '@sqlite.org/sqlite-wasm';
 import type { DatabaseProvider } from '../../src/services/databaseProvider';
 import { openBlobCache } from './blobCache';
+import { getSwitch } from './switches';
+
+const STALL_POLL_INTERVAL_MS = 100;
+
+async function applyStorageSwitch(sql: string): Promise<void> {
+  while (getSwitch('storage') === 'stalled') {
+    await new Promise(resolve => setTimeout(resolve, STALL_POLL_INTERVAL_MS));
+  }
+  if (getSwitch('storage') === 'unreadable') {
+    throw new Error('SQLITE_IOERR: disk I/O error');
+  }
+  if (getSwitch('storage') === 'full' && /^(insert|replace|update)/.test(sql)) {
+    throw new Error('SQLITE_FULL: database or disk is full');
+  }
+}
 
 /** Real, unencrypted SQLite in memory, saved whole after each committed change. */
 export async function createBrowserDatabases(): Promise<DatabaseProvider> {
@@ -31,6 +46,7 @@ export async function createBrowserDatabases(): Promise<DatabaseProvider> {
       let savedChangeCount = 0;
       return {
         async executeSql(sql, parameters) {
+          await applyStorageSwitch(sql);
           const rows = database.selectObjects(
             sql,
             parameters.length > 0 ? parameters : undefined,

@@ -1,8 +1,10 @@
 import type { FileStore } from '../../src/services/fileStore';
 import { calculateSha256 } from '../services/sha256';
 import type { BlobCache } from './blobCache';
+import { getSwitch } from './switches';
 
 const FREE_BYTES = 8 * 1024 ** 3;
+const LOW_FREE_BYTES = 5 * 1024 ** 2;
 
 export function createBrowserFiles(blobs: BlobCache): FileStore {
   const urisByBlob = new WeakMap<Blob, string>();
@@ -33,6 +35,7 @@ export function createBrowserFiles(blobs: BlobCache): FileStore {
       await Promise.all(paths.map(blobs.deleteBlob));
     },
     deleteTemporaryFiles: async () => {},
-    getFreeBytes: async () => FREE_BYTES,
+    getFreeBytes: async () =>
+      getSwitch('storage') === 'low' ? LOW_FREE_BYTES : FREE_BYTES,
   };
 }

@@ -3,6 +3,8 @@ const DEFAULT_SWITCHES = {
   network: 'wifi',
   camera: 'granted',
   location: 'granted',
+  /** `low` or `full` for the disk; `stalled` or `unreadable` for the database. */
+  storage: 'normal',
   /** Empty for the browser's languages. */
   language: '',
   /** What the simulated camera sees. */

@@ -6,6 +6,7 @@ import {
   createTemplate,
   createUser,
 } from '../../server/test/support/factories';
+import { getButton } from './locators';
 import { test as phoneTest } from './phoneFixtures';
 
 export { expect } from '@playwright/test';
@@ -53,7 +54,14 @@ const FIELDS = [
 ];
 
 export function clickButton(phone, name) {
-  return phone.getByRole('button', { name, exact: true }).click();
+  return getButton(phone, name).click();
+}
+
+export async function attachFile(phone, buttonName, file) {
+  const fileChooser = phone.waitForEvent('filechooser');
+  await clickButton(phone, buttonName);
+  await (await fileChooser).setFiles(file);
+  await phone.getByText(file.name).waitFor();
 }
 
 export async function takePhotos(phone, photoCount, buttonName = 'Photo') {

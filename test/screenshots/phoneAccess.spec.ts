@@ -1,15 +1,9 @@
 import { formatQrPayload } from '@waypost/domain';
 import { expect, test } from '../browser/phoneFixtures';
+import { PHONE_VARIANTS } from '../browser/phoneVariants';
 import { saveScreenshot } from '../browser/saveScreenshot';
 
-const VARIANTS = {
-  light: {},
-  dark: { colorScheme: 'dark' },
-  french: { locale: 'fr-FR', width: 320 },
-  arabic: { locale: 'ar' },
-};
-
-for (const [variant, options] of Object.entries(VARIANTS)) {
+for (const { variant, options } of PHONE_VARIANTS) {
   test(`access, ${variant}`, async ({ openPhone }) => {
     const phone = await openPhone({
       ...options,

@@ -8,6 +8,8 @@ import { createFakeServer } from '../../fakeServer/createFakeServer';
 import { fakeViews } from './fakeViews';
 import { pressText, waitUntilLabelAbsent } from './steps';
 
+const LOADING_LABEL = /^(Loading|Chargement)$/;
+
 let runningApp = null;
 
 /** Lets a test fail the statements that `fixture.shouldFail` selects. */
@@ -65,7 +67,7 @@ export function startProcess({ services }) {
 
 export async function renderApp(fixture, app = startProcess(fixture)) {
   render(<App app={app} />);
-  await waitUntilLabelAbsent(/^(Loading|Chargement)$/);
+  await waitUntilLabelAbsent(LOADING_LABEL);
 }
 
 export async function renderSignedInApp(fixture, user = fixture.worker) {
@@ -109,4 +111,5 @@ export async function recreateScreens(fixture) {
 export async function openActivity(fixture, user = fixture.worker) {
   await renderSignedInApp(fixture, user);
   await pressText(fixture.activity.title);
+  await waitUntilLabelAbsent(LOADING_LABEL);
 }

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 function pressElement(element) {
-  return act(async () => fireEvent.press(element));
+  return act(async () => void fireEvent.press(element));
 }
 
 /** Waits until the control with that label, or else that text, is enabled. */
