@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Database } from '../database/connection';
 import type { RecordType } from '../database/tables';
 
-export type RecordSyncState = 'pending' | 'failed' | 'synced';
+export type RecordSyncState = 'pending' | 'failed' | 'incomplete' | 'synced';
 
 export interface TimelineRecord {
   id: string;
@@ -24,12 +24,17 @@ export interface TimelineRecord {
 export const QUEUED_ROWS = sql`(select recordId, activityId, failureCause from outbox
   union all select recordId, activityId, failureCause from uploads)`;
 
-/** A record is synced only when the server has acknowledged it and all of its files. */
+/**
+ * A record is synced only when the server has acknowledged it and all of its files. It is incomplete
+ * when the server lacks a file that this phone will not send: one that was discarded, or is on another phone.
+ */
 export function selectSyncState(idColumn: string) {
   const recordId = sql.ref(idColumn);
   return sql<RecordSyncState>`case
     when ${recordId} in (select recordId from ${QUEUED_ROWS} where failureCause is not null) then 'failed'
     when ${recordId} in (select recordId from ${QUEUED_ROWS}) then 'pending'
+    when exists (select 1 from attachments as file where file.recordId = ${recordId} and file.remoteKey is null)
+      then 'incomplete'
     else 'synced' end`;
 }
 

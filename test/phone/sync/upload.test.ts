@@ -1,3 +1,4 @@
+import { discardUpload } from '../../../src/usecases/discardUpload';
 import {
   exhaustRetries,
   failRequest,
@@ -205,6 +206,18 @@ test('a record is not synced while one of its photos is not', async () => {
   await phone.advanceTime(30_000);
 
   expect(await phone.getRecordState(activity, recordId)).toBe('synced');
+});
+
+test('a record whose file was discarded is not synced', async () => {
+  const { phone, activity } = await setUpPhone({ isOnline: false });
+  const recordId = await phone.createUpdate(activity, { files: [PHOTO] });
+  phone.services.files.contentsByPath.clear();
+  await phone.setNetwork({ isOnline: true });
+  const [{ attachmentId }] = await phone.listRows('uploads');
+
+  await discardUpload(phone.getContext(), attachmentId);
+
+  expect(await phone.getRecordState(activity, recordId)).toBe('incomplete');
 });
 
 test("a captive portal's 200 acknowledges no file", async () => {
