@@ -2,6 +2,7 @@ import type { PullPage } from '../api/types';
 import type { Database } from '../database/connection';
 import { acknowledgeRecords } from '../repositories/outboxRepository';
 import {
+  RECORD_TABLES,
   upsertPulledRows,
   type PulledTable,
 } from '../repositories/pulledRowRepository';
@@ -55,6 +56,17 @@ async function applyTable<Table extends PulledTable>(
 
 export function hasRows(page: PullPage): boolean {
   return PULLED_TABLES.some(table => page[table].length > 0);
+}
+
+/** False for a page that only returns the user's own records, which follows every save. */
+export function isScopeAffected(page: PullPage, userId: string): boolean {
+  return (
+    page.visibleActivityIds !== undefined ||
+    page.activities.length + page.teams.length > 0 ||
+    [...RECORD_TABLES, 'attachments' as const].some(table =>
+      page[table].some(record => record.userId !== userId),
+    )
+  );
 }
 
 /** Applying a page twice, or only in part before it is applied again, does no harm. */

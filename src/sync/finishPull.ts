@@ -32,7 +32,7 @@ export async function finishPull(
     visibleActivityIds,
     organisation,
   }: PullPage,
-  hasChanges: boolean,
+  isScopeCheckNeeded: boolean,
 ): Promise<void> {
   const { database, services, userId } = context;
   const now = services.clock.getNow();
@@ -50,7 +50,7 @@ export async function finishPull(
           visibleActivityIds && JSON.stringify(visibleActivityIds),
       });
       await deleteSyncState(transaction, ['pageToken']);
-      if (!hasChanges) {
+      if (!isScopeCheckNeeded) {
         return [];
       }
       await updateActivityVisibility(transaction);

@@ -6,7 +6,7 @@ import {
   saveSyncState,
 } from '../repositories/syncStateRepository';
 import { countUnsentRecords } from '../repositories/unsyncedWorkRepository';
-import { applyPage, hasRows } from './applyPage';
+import { applyPage, hasRows, isScopeAffected } from './applyPage';
 import {
   finishPull,
   requeueReopenedRecords,
@@ -71,9 +71,10 @@ export async function pullChanges(
       await pullChanges(context, pageSize);
       return true;
     }
+    const isScopeCheckNeeded = hasChanges || isScopeAffected(page, userId);
     hasChanges ||= hasRows(page) || page.visibleActivityIds !== undefined;
     await applyPage(database, userId, page);
-    await finishPull(context, page, hasChanges);
+    await finishPull(context, page, isScopeCheckNeeded);
     return (await requeueReopenedRecords(context)) || isResumed;
   } finally {
     if (hasChanges) {
