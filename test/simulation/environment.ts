@@ -25,14 +25,17 @@ export async function startEnvironment() {
   const environment = {
     sqlite3: await initializeSqlite(),
     pool,
+    databaseName: database.name,
+    mediaDirectory,
     context: undefined,
     /** Null while the server is down. */
     url: null,
     queryRows: async (statement, parameters = []) =>
       (await pool.query(statement, parameters)).rows,
-    async restartServer() {
+    async restartServer(runWhileStopped = undefined) {
       environment.url = null;
       await server?.stop();
+      await runWhileStopped?.();
       const config = parseConfig({
         DATABASE_URL: database.url,
         MEDIA_DIRECTORY: mediaDirectory,

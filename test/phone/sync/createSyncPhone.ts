@@ -12,8 +12,10 @@ import { createFakeServices } from '../../fakes/fakeServices';
 import { importFakeFile } from '../../fakes/importFakeFile';
 
 /** The app without its screens. Each action resolves when the sync that it triggered has ended. */
-export function createSyncPhone(server) {
-  const services = createFakeServices({ sqlite3, fetch: server.fetch });
+export function createSyncPhone(
+  server,
+  services = createFakeServices({ sqlite3, fetch: server.fetch }),
+) {
   let app = createAppContext(services);
   const getContext = () => app.sessionStore.getState().context;
   const waitUntilIdle = () => getContext()?.synchronizer.waitUntilIdle();
