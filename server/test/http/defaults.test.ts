@@ -4,6 +4,7 @@ import { describe, expect, it, onTestFinished } from 'vitest';
 import { createContext } from '../../src/context';
 import { createLogger, serializeError } from '../../src/logger';
 import { startServer } from '../../src/server';
+import { createCoordinator, TEST_PASSWORD } from '../support/factories';
 import { setUpServer } from '../support/setUpServer';
 import {
   createPhoneFixture,
@@ -50,6 +51,17 @@ describe('security headers', () => {
     await client
       .get('/health')
       .expect('Strict-Transport-Security', 'max-age=31536000');
+  });
+
+  it('keep the session cookie from scripts, other sites and plain HTTP', async () => {
+    const { email } = await createCoordinator(server);
+    const { client } = await startVariant({
+      publicUrl: 'https://waypost.example.org',
+    });
+    await client
+      .post('/auth/password')
+      .send({ email, password: TEST_PASSWORD })
+      .expect('Set-Cookie', /; HttpOnly; Secure; SameSite=Lax$/);
   });
 
   it("allow the operator's tile server", async () => {

@@ -1,10 +1,15 @@
 import { describe, expect, it } from 'vitest';
 import { setUpServer } from '../support/setUpServer';
+import {
+  createAttachmentItem,
+  createTimeEntryItem,
+  createUpdateItem,
+} from '../support/syncItems';
 import { listInputs, listValues, OPERATIONS, replaceValue } from './operations';
 import { ALLOWED, PUBLIC } from './policies';
 import { ROUTE_CASES } from './routeCases';
 import { sendRequest } from './sendRequest';
-import { createTenant, listTenantRows } from './tenant';
+import { createTenant, FILE_CONTENT, listTenantRows } from './tenant';
 
 const server = await setUpServer({ SIGN_IN_FAILURE_LIMIT: '1000000' });
 const FOREIGN_ROLES = {
@@ -13,7 +18,7 @@ const FOREIGN_ROLES = {
   foreignWriteKey: 'writeKey',
 };
 const REFUSAL_STATUSES = [403, 404, 422];
-/** These name an item of the same push, not a stored row. */
+/** The test of a push below covers these. */
 const BATCH_ID_NAMES = ['resultId'];
 
 /** A push answers 200 and refuses per item, so the status of its first item counts. */
@@ -132,5 +137,70 @@ describe.each(ROUTE_CASES)('%s', (route, policy, createRequest) => {
       outcomes[role] = getOutcome(route, response);
     }
     expect(outcomes).toEqual(policy.outcomes);
+  });
+});
+
+describe("a push that names another organisation's records", () => {
+  async function pushAcrossTenants(createItems) {
+    const [tenant, foreignTenant] = await Promise.all([
+      createTenant(server),
+      createTenant(server),
+    ]);
+    const body = { items: createItems(tenant.activity, foreignTenant.ids) };
+    const { text } = await sendIsolatedRequest(
+      foreignTenant,
+      'POST /sync/push',
+      tenant.headersByRole.worker,
+      { body },
+    );
+    return {
+      tenant,
+      foreignTenant,
+      itemStatuses: JSON.parse(text).itemStatuses,
+    };
+  }
+
+  it('neither replaces them nor attaches a file to them', async () => {
+    const { itemStatuses } = await pushAcrossTenants((activity, ids) => [
+      createTimeEntryItem(activity, { id: ids.timeEntry }),
+      createAttachmentItem(FILE_CONTENT, { updateId: ids.update }),
+      createAttachmentItem(FILE_CONTENT, { resultId: ids.result }),
+    ]);
+    expect(itemStatuses.map(({ code }) => code)).toEqual([
+      'id_conflict',
+      'not_found',
+      'not_found',
+    ]);
+  });
+
+  it('gains no access to a file by listing its id', async () => {
+    const { tenant, foreignTenant } = await pushAcrossTenants(
+      (activity, ids) => [
+        createUpdateItem(activity, { attachmentIds: [ids.attachment] }),
+      ],
+    );
+    const params = {
+      id: tenant.ids.activity,
+      dataset: 'updates',
+      attachmentId: foreignTenant.ids.attachment,
+    };
+    for (const [role, route, status] of [
+      ['worker', 'GET /sync/pull', 200],
+      ['worker', 'GET /media/{attachmentId}', 404],
+      ['coordinator', 'GET /media/{attachmentId}', 404],
+      ['coordinator', 'GET /admin/activities/{id}/timeline', 200],
+      ['coordinator', 'GET /admin/activities/{id}/attachments', 200],
+      ['coordinator', 'GET /admin/exports/{dataset}', 200],
+    ]) {
+      expect(
+        await sendIsolatedRequest(
+          foreignTenant,
+          route,
+          tenant.headersByRole[role],
+          { params },
+        ),
+        route,
+      ).toMatchObject({ status });
+    }
   });
 });

@@ -124,6 +124,7 @@ async function createRecords(server, marker, session, { activity }) {
   const [update, attachment] = createFileItems();
   const [pendingUpdate, pendingAttachment] = createFileItems();
   const timeEntry = createTimeEntryItem(activity, { note: marker });
+  const result = createResultItem(activity, { count: 1 });
   await pushItems(phone, [
     createStatusItem(activity, 'activity_start'),
     timeEntry,
@@ -131,11 +132,11 @@ async function createRecords(server, marker, session, { activity }) {
     attachment,
     pendingUpdate,
     pendingAttachment,
-    createResultItem(activity, { count: 1 }),
+    result,
   ]);
   await postFile(phone, attachment, FILE_CONTENT).expect(201);
   await createUpload(phone, pendingAttachment).expect(201);
-  return { timeEntry, update, attachment, pendingAttachment };
+  return { timeEntry, result, update, attachment, pendingAttachment };
 }
 
 async function createApiKey(server, { orgId }, name, scope) {
