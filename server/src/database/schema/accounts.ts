@@ -37,7 +37,10 @@ export const users = pgTable(
     version: defineVersion(),
     updatedAt: defineUpdatedAt(),
   },
-  table => [unique('users_org_id_unique').on(table.orgId, table.id)],
+  table => [
+    unique('users_org_id_unique').on(table.orgId, table.id),
+    index('users_name_index').on(table.orgId, table.searchText, table.id),
+  ],
 );
 
 /** One row per user, so issuing a code replaces the previous one. */

@@ -32,6 +32,7 @@ export const teams = pgTable(
   table => [
     unique('teams_org_id_unique').on(table.orgId, table.id),
     unique('teams_project_id_unique').on(table.projectId, table.id),
+    index('teams_name_index').on(table.orgId, table.searchText, table.id),
     referenceWithinOrganisation(
       'teams_project_fk',
       [table.orgId, table.projectId],
