@@ -1,5 +1,5 @@
 import { resolve } from 'node:path';
-import { createServer } from 'vite';
+import { createLogger, createServer, type Logger } from 'vite';
 import { checkServerPrerequisites } from '../scripts/prerequisites.mts';
 import { BACKOFFICE_URL, PORTS, SERVER_URL } from './addresses';
 import { DEMO_COORDINATOR } from './demo/people';
@@ -51,6 +51,19 @@ async function startApi() {
   }
 }
 
+/** A browser tab that closes resets its socket, which Vite's proxy would print as an error. */
+function createViteLogger(): Logger {
+  const logger = createLogger('warn');
+  return {
+    ...logger,
+    error(message, options) {
+      if (!message.includes('ws proxy')) {
+        logger.error(message, options);
+      }
+    },
+  };
+}
+
 async function startWebApps() {
   const apps = [
     {
@@ -66,7 +79,9 @@ async function startWebApps() {
     },
   ];
   for (const app of apps) {
-    await (await createServer({ ...app, logLevel: 'warn' })).listen();
+    await (
+      await createServer({ ...app, customLogger: createViteLogger() })
+    ).listen();
   }
 }
 
