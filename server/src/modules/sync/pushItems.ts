@@ -14,7 +14,7 @@ export interface MalformedItem {
   id: string | null;
   message: string;
   /** Present when the item has a valid id and type, so that its refusal can be recorded. */
-  identity?: Omit<Refusal, 'code'>;
+  identity?: Omit<Refusal, 'code' | 'rejectionCount'>;
 }
 
 export function parseItem(input: unknown): PushItem | MalformedItem {
