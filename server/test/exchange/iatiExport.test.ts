@@ -1,5 +1,11 @@
 import { expect, test } from 'vitest';
-import { createField, createVersionedTemplate } from '../reports/reportData';
+import { createTimeEntry, createUpdate } from '../monitor/records';
+import {
+  createField,
+  createVersionedTemplate,
+  setTimeZone,
+  VOIDED,
+} from '../reports/reportData';
 import { createActivity, createProject } from '../support/factories';
 import { setUpServer } from '../support/setUpServer';
 import {
@@ -54,6 +60,7 @@ test("an activity's elements are in the schema's order, with totals as indicator
     'participating-org',
     'activity-status',
     'activity-date',
+    'activity-date',
     'recipient-region',
     'sector',
     'related-activity',
@@ -63,6 +70,23 @@ test("an activity's elements are in the schema's order, with totals as indicator
     `<iati-identifier>XM-TEST-1-${fixture.activity.id}<`,
   );
   expect(activityXml.match(/<actual .*>/g)).toEqual(['<actual value="3"/>']);
+});
+
+test("the actual start is the first record that is not voided, in the organisation's time zone", async () => {
+  const fixture = await createFieldExchange(server);
+  await setTimeZone(server, fixture.project, 'Africa/Nairobi');
+  await createTimeEntry(server, fixture, { date: '2026-03-01', ...VOIDED });
+  await createTimeEntry(server, fixture, { date: '2026-03-04' });
+  await createUpdate(server, fixture, {
+    createdAt: new Date('2026-03-02T21:00Z'),
+  });
+
+  expect((await readXml(fixture)).match(/<activity-date type="2".*>/g)).toEqual(
+    [
+      '<activity-date type="2" iso-date="2026-03-03"/>',
+      '<activity-date type="2" iso-date="2026-03-03"/>',
+    ],
+  );
 });
 
 test('drafts and people are left out, and positions are decimal', async () => {

@@ -137,6 +137,24 @@ test.each([
     { extra: '<activity-date type="3" iso-date="2020-01-01"/>' },
     2,
   ],
+  [
+    'invalid_end_date',
+    { extra: '<activity-date type="3" iso-date="31/12/2026"/>' },
+    2,
+  ],
+  [
+    'activity_end_date',
+    {
+      parent: 'XM-1-P1',
+      extra: '<activity-date type="3" iso-date="2026-12-31"/>',
+    },
+    1,
+  ],
+  [
+    'activity_codes',
+    { parent: 'XM-1-P1', extra: '<recipient-country code="UG"/>' },
+    1,
+  ],
   ['invalid_position', { extra: '<location><point/></location>' }, 2],
   ['invalid_position', { extra: createLocationXml('', '91 10') }, 2],
   [
@@ -152,6 +170,15 @@ test.each([
 
   expect(noticeCodes).toEqual([code]);
   expect(projects).toHaveLength(expectedProjectCount);
+});
+
+test("a file without an end date keeps the project's stored one", async () => {
+  const { postXml } = await importEntries({
+    extra: '<activity-date type="3" iso-date="2026-12-31"/>',
+  });
+  const { body } = await postXml(createDocumentXml([{}]));
+
+  expect(body.projectCounts).toEqual({ created: 0, updated: 0, unchanged: 1 });
 });
 
 test('elements without a counterpart are counted', async () => {

@@ -34,17 +34,17 @@ export async function readXmlBody(
 export async function sendIatiExport(
   context: AppContext,
   response: Response,
-  { publisher, projects, totalCount, cursor }: IatiExport,
+  { totalCount, cursor, ...content }: IatiExport,
 ) {
   response.set({
     'X-Total-Count': String(totalCount),
     'X-Cursor': cursor.toISOString(),
   });
-  if (projects.length > 0) {
+  if (content.projects.length > 0) {
     await sendDownload(context, response, async () => ({
       fileName: 'iati-activities.xml',
       mime: `${XML_MIME}; charset=utf-8`,
-      content: writeDocument(publisher, projects, context.getNow()),
+      content: writeDocument(content, context.getNow()),
     }));
   }
 }

@@ -55,14 +55,38 @@ function resolveKey(
   return row ? { id: row.id } : { externalRef: identifier };
 }
 
+/** An activity has no country or sector of its own, so those that its project lacks are lost. */
+function hasOwnCodes(
+  { countryCodes, sectorCodes }: IatiEntry,
+  project: ProjectInput,
+  stored: StoredRecords,
+) {
+  const storedProject = stored.projects.findRow(project);
+  const projectCodes = [
+    project.countryCode ?? storedProject?.countryCode,
+    project.sectorCode ?? storedProject?.sectorCode,
+    UNSPECIFIED_SECTOR_CODE,
+  ];
+  return [...countryCodes, ...sectorCodes].some(
+    code => !projectCodes.includes(code),
+  );
+}
+
 function toActivityInput(
   entry: IatiEntry,
+  project: ProjectInput,
   stored: StoredRecords,
   addNotice: AddNotice,
 ): ActivityInput {
   const { identifier, title, description, startDate, locations } = entry;
   if (locations.length > 1) {
     addNotice('extra_locations', title);
+  }
+  if (entry.hasEndDate) {
+    addNotice('activity_end_date', title);
+  }
+  if (hasOwnCodes(entry, project, stored)) {
+    addNotice('activity_codes', title);
   }
   return {
     ...resolveKey(stored.activities, identifier),
@@ -92,7 +116,7 @@ function toProjectInput(
   const isEndValid = endDate !== undefined && endDate >= startDate;
   const conditions = [
     ['unknown_parent', entry.parentIdentifier !== undefined],
-    ['invalid_end_date', endDate !== undefined && !isEndValid],
+    ['invalid_end_date', entry.hasEndDate && !isEndValid],
     ['locations_as_activities', activities.length > 0],
     ['extra_locations', entry.locations.length > activities.length],
     ['extra_countries', countryCodes.length > 1],
@@ -106,7 +130,7 @@ function toProjectInput(
     name: title,
     description,
     startDate,
-    endDate: isEndValid ? endDate : null,
+    endDate: isEndValid ? endDate : undefined,
     countryCode: countryCodes[0],
     sectorCode: sectorCodes.find(code => code !== UNSPECIFIED_SECTOR_CODE),
     activities,
@@ -211,9 +235,8 @@ export function mapEntries(
   for (const entry of entries.filter(
     candidate => resolveProject(candidate) !== candidate,
   )) {
-    getProjectInput(resolveProject(entry)).activities.push(
-      toActivityInput(entry, stored, addNotice),
-    );
+    const project = getProjectInput(resolveProject(entry));
+    project.activities.push(toActivityInput(entry, project, stored, addNotice));
   }
   return [...projects.values()];
 }

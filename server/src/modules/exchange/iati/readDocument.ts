@@ -6,6 +6,7 @@ import { shortenText } from '../text';
 import type { AddNotice } from './notices';
 import {
   getLanguage,
+  hasDate,
   readCodes,
   readDate,
   readNarrative,
@@ -54,6 +55,8 @@ export interface IatiEntry {
   description?: string;
   startDate: string;
   endDate?: string;
+  /** Also true when the file's end date is invalid. */
+  hasEndDate: boolean;
   countryCodes: string[];
   sectorCodes: string[];
   locations: IatiLocation[];
@@ -165,6 +168,7 @@ function readEntry(
       ...readTexts(element, title, languages, addNotice),
       startDate,
       endDate: readDate(element, END_DATE_TYPES),
+      hasEndDate: hasDate(element, END_DATE_TYPES),
       countryCodes: readCodes(
         getChildren(element, 'recipient-country'),
         /^[A-Z]{2}$/,
@@ -184,12 +188,10 @@ function countIgnoredElements(elements: XmlElement[]) {
       counts.set(name, (counts.get(name) ?? 0) + children.length);
     }
   }
-  return [...counts]
-    .slice(0, MAX_IGNORED_NAME_COUNT)
-    .map(([name, count]) => ({
-      name: shortenText(name, MAX_NAME_LENGTH),
-      count,
-    }));
+  return [...counts].slice(0, MAX_IGNORED_NAME_COUNT).map(([name, count]) => ({
+    name: shortenText(name, MAX_NAME_LENGTH),
+    count,
+  }));
 }
 
 /** Accepts documents that fail the IATI schema. An entry that lacks a required value is reported and left out. */

@@ -51,13 +51,21 @@ export function readSingleLine(
     .join(' ');
 }
 
-/** Returns the first valid date of `types`, in their order. A time or zone after the date is dropped. */
-export function readDate(activity: XmlElement, types: string[]) {
+function listDateTexts(activity: XmlElement, types: string[]) {
   const dates = getChildren(activity, 'activity-date');
   return types
     .flatMap(type => dates.filter(date => getAttribute(date, 'type') === type))
-    .map(date => getAttribute(date, 'iso-date').slice(0, 'YYYY-MM-DD'.length))
-    .find(isCalendarDate);
+    .map(date => getAttribute(date, 'iso-date').slice(0, 'YYYY-MM-DD'.length));
+}
+
+/** Also true for an invalid date. */
+export function hasDate(activity: XmlElement, types: string[]) {
+  return listDateTexts(activity, types).some(Boolean);
+}
+
+/** Returns the first valid date of `types`, in their order. A time or zone after the date is dropped. */
+export function readDate(activity: XmlElement, types: string[]) {
+  return listDateTexts(activity, types).find(isCalendarDate);
 }
 
 /** `pos` is latitude, white space, longitude. */

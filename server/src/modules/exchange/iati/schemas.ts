@@ -13,6 +13,8 @@ const noticeCodeSchema = z.enum([
   'title_shortened',
   'text_shortened',
   'invalid_end_date',
+  'activity_end_date',
+  'activity_codes',
   'invalid_position',
   'locations_as_activities',
   'extra_locations',

@@ -15,6 +15,7 @@ import { parseIdentifier } from './identifiers';
 import { listLocationActivities, mapEntries } from './mapEntries';
 import { createNoticeCollector } from './notices';
 import { readDocument } from './readDocument';
+import { findActualStartDates } from './repository';
 import type { IatiReport } from './schemas';
 import type { Publisher } from './writeDocument';
 
@@ -56,12 +57,15 @@ export async function exportIati(
       "an IATI export needs the organisation's iatiIdentifier and iatiOrganisationType; set them in Settings",
     );
   }
-  return {
-    publisher,
-    ...(await exportProjects(context, orgId, selection, {
-      excludesDrafts: true,
-    })),
-  };
+  const page = await exportProjects(context, orgId, selection, {
+    excludesDrafts: true,
+  });
+  const actualStartDates = await findActualStartDates(
+    context.database,
+    page.projects.flatMap(({ activities }) => activities.map(({ id }) => id)),
+    publisher.timeZone,
+  );
+  return { ...page, publisher, actualStartDates };
 }
 
 export async function importIati(

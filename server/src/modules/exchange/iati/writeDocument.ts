@@ -16,7 +16,12 @@ const STATUS_CODES: Record<ActivityStatus, number> = {
   completion_requested: 3,
   completed: 4,
 };
-const DATE_TYPES = { plannedStart: 1, plannedEnd: 3, actualEnd: 4 };
+const DATE_TYPES = {
+  plannedStart: 1,
+  actualStart: 2,
+  plannedEnd: 3,
+  actualEnd: 4,
+};
 const RELATION_TYPES = { parent: 1, child: 2 };
 const IMPLEMENTING_ROLE = 4;
 const OUTPUT_RESULT_TYPE = 1;
@@ -34,13 +39,20 @@ export interface Publisher {
   timeZone: string;
 }
 
+interface DocumentContent {
+  publisher: Publisher;
+  projects: ExportedProject[];
+  /** By activity id. */
+  actualStartDates: Map<string, string>;
+}
+
 /** Never uses exponent notation, which IATI's validators refuse. */
 const decimalFormat = new Intl.NumberFormat('en', {
   useGrouping: false,
   maximumFractionDigits: 20,
 });
 
-function describeDate(type: number, date: string | null) {
+function describeDate(type: number, date?: string | null) {
   return date ? [{ '@type': type, '@iso-date': date }] : [];
 }
 
@@ -70,13 +82,20 @@ function describeLocation({ locationName, lat, lng }: ExportedActivity) {
 }
 
 /** The order of keys is the order of elements, which the IATI schema fixes. */
-function createDescribers(publisher: Publisher) {
+function createDescribers({ publisher, actualStartDates }: DocumentContent) {
   const { formatDate } = createLocalClock(publisher.timeZone);
   const organisation = {
     '@ref': publisher.identifier,
     '@type': publisher.type,
     narrative: publisher.name,
   };
+
+  /** The ruleset forbids an actual start after the actual end, which a late record would give. */
+  function getActualStartDate({ id, completedAt }: ExportedActivity) {
+    const date = actualStartDates.get(id);
+    const endDate = completedAt && formatDate(completedAt);
+    return date && endDate && endDate < date ? endDate : date;
+  }
 
   function describeHeader(
     record: ExportedProject | ExportedActivity,
@@ -172,6 +191,12 @@ function createDescribers(publisher: Publisher) {
       ...describeHeader(project, project.name, getProjectStatus(project)),
       'activity-date': [
         ...describeDate(DATE_TYPES.plannedStart, project.startDate),
+        ...describeDate(
+          DATE_TYPES.actualStart,
+          project.activities
+            .flatMap(activity => getActualStartDate(activity) ?? [])
+            .toSorted()[0],
+        ),
         ...describeDate(DATE_TYPES.plannedEnd, project.endDate),
       ],
       ...describeScope(project),
@@ -187,6 +212,7 @@ function createDescribers(publisher: Publisher) {
       ...describeHeader(activity, activity.title, activity.status),
       'activity-date': [
         ...describeDate(DATE_TYPES.plannedStart, activity.startDate),
+        ...describeDate(DATE_TYPES.actualStart, getActualStartDate(activity)),
         ...describeDate(
           DATE_TYPES.actualEnd,
           activity.completedAt && formatDate(activity.completedAt),
@@ -201,8 +227,7 @@ function createDescribers(publisher: Publisher) {
 
 /** Yields one `iati-activity` at a time, so the document is never in memory as a whole. */
 export async function* writeDocument(
-  publisher: Publisher,
-  projects: ExportedProject[],
+  content: DocumentContent,
   generatedAt: Date,
 ) {
   const builder = new XMLBuilder({
@@ -214,10 +239,10 @@ export async function* writeDocument(
   });
   const buildEntry = (entry: object) =>
     removeInvalidCharacters(builder.build({ 'iati-activity': entry }));
-  const { describeProject, describeActivity } = createDescribers(publisher);
+  const { describeProject, describeActivity } = createDescribers(content);
 
   yield `<?xml version="1.0" encoding="UTF-8"?>\n<iati-activities version="2.03" generated-datetime="${generatedAt.toISOString()}">\n`;
-  for (const project of projects) {
+  for (const project of content.projects) {
     yield buildEntry(describeProject(project));
     for (const activity of project.activities) {
       yield buildEntry(describeActivity(activity, project));
