@@ -1,4 +1,5 @@
 import type { AppContext } from './context';
+import { deleteExpiredExchangeLogs } from './modules/exchange/logService';
 import { pingDatabase } from './modules/health/repository';
 import { deleteAbandonedUploads } from './modules/media/uploadService';
 
@@ -46,8 +47,14 @@ export async function startMaintenance(
     CLEANUP_INTERVAL_MS,
     () => deleteAbandonedUploads(context),
   );
+  const logCleanup = repeatTask(
+    context,
+    'Deleting expired exchange logs',
+    CLEANUP_INTERVAL_MS,
+    () => deleteExpiredExchangeLogs(context),
+  );
   await sessionCheck.firstRun;
   return async () => {
-    await Promise.all([sessionCheck.stop(), cleanup.stop()]);
+    await Promise.all([sessionCheck.stop(), cleanup.stop(), logCleanup.stop()]);
   };
 }

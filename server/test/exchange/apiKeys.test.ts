@@ -1,5 +1,6 @@
 import supertest from 'supertest';
 import { expect, test } from 'vitest';
+import { deleteExpiredExchangeLogs } from '../../src/modules/exchange/logService';
 import { createCoordinator } from '../support/factories';
 import { setUpServer } from '../support/setUpServer';
 import { queryRows } from '../support/syncItems';
@@ -104,4 +105,29 @@ test.each([
   expect(
     await listItems(coordinator, '/admin/exchange/logs?outcome=failed'),
   ).toMatchObject([{ status }]);
+});
+
+test('only log rows without an organisation expire, after 30 days', async () => {
+  const { orgId } = await createCoordinator(server);
+  await queryRows(
+    server,
+    `insert into exchange_logs (org_id, at, message, direction, entity, status)
+     select *, 'out', 'project', 'unauthenticated' from (values
+       (null::uuid, '2020-01-01Z'::timestamptz, 'expired'),
+       (null, '2020-01-03Z', 'recent'),
+       ($1, '2019-01-01Z', 'owned')
+     ) as logs`,
+    [orgId],
+  );
+  await deleteExpiredExchangeLogs({
+    ...server.context,
+    getNow: () => new Date('2020-02-01T00:00:00Z'),
+  });
+
+  expect(
+    await queryRows(
+      server,
+      "select message from exchange_logs where at < '2020-02-01' order by at",
+    ),
+  ).toEqual([{ message: 'owned' }, { message: 'recent' }]);
 });

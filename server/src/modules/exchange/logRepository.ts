@@ -1,4 +1,4 @@
-import { and, desc, eq, getTableColumns, ne } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, isNull, lt, ne } from 'drizzle-orm';
 import type { Executor } from '../../database/connection';
 import { getPageOffset, matchOptional } from '../../database/queries';
 import { apiKeys, exchangeLogs, users } from '../../database/schema';
@@ -11,6 +11,15 @@ export async function insertExchangeLog(
   log: NewExchangeLog,
 ) {
   await executor.insert(exchangeLogs).values(log);
+}
+
+export async function deleteAnonymousLogsBefore(
+  executor: Executor,
+  cutoff: Date,
+) {
+  await executor
+    .delete(exchangeLogs)
+    .where(and(isNull(exchangeLogs.orgId), lt(exchangeLogs.at, cutoff)));
 }
 
 export async function findExchangeLogPage(

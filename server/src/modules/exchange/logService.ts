@@ -1,8 +1,10 @@
 import type { AppContext } from '../../context';
+import { addMilliseconds } from '../auth/tokens';
 import { toApiError } from '../../http/errorHandler';
 import type { Actor } from '../auth/sessionService';
 import { sumBy } from '../reports/collections';
 import {
+  deleteAnonymousLogsBefore,
   findExchangeLogPage,
   insertExchangeLog,
   type NewExchangeLog,
@@ -11,6 +13,7 @@ import type { ExchangeLogQuery } from './logSchemas';
 import { removeInvalidCharacters, shortenText } from './text';
 
 const MAX_MESSAGE_LENGTH = 500;
+const ANONYMOUS_LOG_LIFETIME_MS = 30 * 24 * 3_600_000;
 
 export type ExchangeCall = Pick<
   NewExchangeLog,
@@ -27,6 +30,14 @@ export function listExchangeLogs(
   query: ExchangeLogQuery,
 ) {
   return findExchangeLogPage(context.database, actor.orgId, query);
+}
+
+/** Anyone can add rows without a known key, so these expire. An organisation's rows never do. */
+export function deleteExpiredExchangeLogs({ database, getNow }: AppContext) {
+  return deleteAnonymousLogsBefore(
+    database,
+    addMilliseconds(getNow(), -ANONYMOUS_LOG_LIFETIME_MS),
+  );
 }
 
 /** Writes one log row whether `operation` resolves or rejects. Authorisation and parsing belong inside `operation`. */
