@@ -1,3 +1,4 @@
+import { escapeFormulas } from './formulaEscape';
 import type { CellValue, Column, Row } from './types';
 
 export const CSV_MIME = 'text/csv; charset=utf-8';
@@ -5,8 +6,6 @@ export const CSV_MIME = 'text/csv; charset=utf-8';
 /** Without it, Excel reads the file in the system's legacy encoding. */
 const BYTE_ORDER_MARK = '\uFEFF';
 
-/** OWASP's list for CSV injection, with the full-width forms that some spreadsheets also evaluate. */
-const FORMULA_START = /^[=+\-@\t\r\uFF1D\uFF0B\uFF0D\uFF20]/;
 /** RFC 4180's characters, and the separators at which Excel splits in other regions. */
 const QUOTED_CHARACTER = /[",\r\n;\t]/;
 
@@ -15,7 +14,7 @@ function formatCell(value: CellValue) {
   if (typeof value !== 'string') {
     return value ?? '';
   }
-  const text = FORMULA_START.test(value) ? `'${value}` : value;
+  const text = escapeFormulas(value);
   return QUOTED_CHARACTER.test(text) ? `"${text.replaceAll('"', '""')}"` : text;
 }
 
@@ -23,7 +22,7 @@ function formatRows(rows: Row[]): string {
   return rows.map(row => `${row.map(formatCell).join(',')}\r\n`).join('');
 }
 
-/** Yields one chunk per batch. Text that a spreadsheet would evaluate gets a leading apostrophe. */
+/** Yields one chunk per batch. */
 export async function* generateCsv(
   columns: Column[],
   rowBatches: AsyncIterable<Row[]> | Iterable<Row[]>,

@@ -2,10 +2,17 @@ import { stringify } from 'csv-stringify/sync';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { generateCsv } from '../../src/spreadsheets/csv';
+import {
+  escapeFormulas,
+  unescapeFormulas,
+} from '../../src/spreadsheets/formulaEscape';
 
-const textArbitrary = fc.string({
-  unit: fc.constantFrom(...'a é,;"\'\r\n\t=+-@＝＋－＠م'),
-});
+// csv-stringify does not escape a formula after a separator.
+const textArbitrary = fc
+  .string({
+    unit: fc.constantFrom(...'a é,;"\'\r\n\t=+-@＝＋－＠م'),
+  })
+  .filter(text => !/[;\t\r\n]"*[=＝]/.test(text));
 const cellArbitrary = fc.oneof(
   textArbitrary,
   fc.double({ noNaN: true }),
@@ -36,4 +43,17 @@ it('writes what csv-stringify writes with its formula escaping', async () => {
       },
     ),
   );
+});
+
+it.each([
+  ['=> done', "'=> done"],
+  ['Done;=1+1', "Done;'=1+1"],
+  ['Done;"=1+1', 'Done;\'"=1+1'],
+  ['Done\n+SUM(A1)', "Done\n'+SUM(A1)"],
+  ['Done\r\n-cmd|x', "Done\r\n'-cmd|x"],
+  ['Done:\n- pump (north)\n- tank', 'Done:\n- pump (north)\n- tank'],
+  ["'t Zand", "'t Zand"],
+])('escapes %j as %j, reversibly', (text, expected) => {
+  expect(escapeFormulas(text)).toBe(expected);
+  expect(unescapeFormulas(expected)).toBe(text);
 });

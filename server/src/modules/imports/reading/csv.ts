@@ -1,5 +1,6 @@
 import { MAX_IMPORT_ROW_COUNT } from '@waypost/domain';
 import { CsvError, parse, type Options } from 'csv-parse/sync';
+import { unescapeFormulas } from '../../../spreadsheets/formulaEscape';
 import { FileError } from '../problems';
 import {
   cleanText,
@@ -19,8 +20,6 @@ const DELIMITERS = [',', ';', '\t', '|'];
 const SAMPLE_LENGTH = 64 * 1024;
 /** Includes the records of empty cells that spreadsheet programs write for formatted rows. */
 const MAX_RECORD_COUNT = 5 * MAX_IMPORT_ROW_COUNT;
-/** The apostrophe that a CSV export puts before text that would be evaluated. */
-const FORMULA_ESCAPE = /^'(?=[=+\-@\t\r])/;
 
 function decodeUtf8(content: Buffer): string {
   try {
@@ -50,7 +49,7 @@ function parseRows(
       recordCount++;
       const row = {
         rowNumber: recordCount + emptyLineCount,
-        cells: record.map(cell => cleanText(cell.replace(FORMULA_ESCAPE, ''))),
+        cells: record.map(cell => cleanText(unescapeFormulas(cell))),
       };
       if (countFilledCells(row) > 0) {
         rows.push(row);
