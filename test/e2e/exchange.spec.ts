@@ -1,6 +1,4 @@
-import { exec } from 'node:child_process';
 import { readFile } from 'node:fs/promises';
-import { promisify } from 'node:util';
 import {
   createDocumentXml,
   identifyOrganisation,
@@ -8,16 +6,15 @@ import {
 import { importIatiFile } from '../browser/exchangeActions';
 import { expect, test } from '../browser/fixtures';
 import { listAccessibilityViolations } from '../browser/listAccessibilityViolations';
+import { sendCurlCommand } from '../browser/sendCurlCommand';
 
 async function runExample(page, name, apiKey) {
   const command = await page
     .getByRole('group', { name })
     .locator('pre')
     .textContent();
-  const { stdout } = await promisify(exec)(command, {
-    env: { PATH: process.env.PATH, WAYPOST_API_KEY: apiKey },
-  });
-  return JSON.parse(stdout);
+  const response = await sendCurlCommand(command, { WAYPOST_API_KEY: apiKey });
+  return response.json();
 }
 
 test('a key is shown once, runs the curl examples until it is revoked, and fills the log', async ({
