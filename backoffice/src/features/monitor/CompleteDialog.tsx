@@ -27,6 +27,8 @@ export function CompleteDialog({
     const { completedCount, skippedCount } = await completion.mutateAsync({
       body: { activityIds },
     });
+    // Closing in the same update keeps the question from showing beside its outcome.
+    onClose();
     notifySuccess(
       t('monitor.complete.done', { count: completedCount }),
       skippedCount > 0 && t('monitor.complete.skipped', { skippedCount }),
