@@ -8,6 +8,11 @@ const CONNECTION_TIMEOUT_MS = 10_000;
 const KEEP_ALIVE_DELAY_MS = 10_000;
 /** An open write transaction holds back every pull cursor, so an idle one is ended. */
 const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
+/**
+ * Compiling a statement takes longer than any statement of this server runs. PostgreSQL's default page
+ * cost assumes a rotating disk, and makes a report on one project scan every project's records.
+ */
+const PLANNER_OPTIONS = '-c jit=off -c random_page_cost=1.1 -c work_mem=16MB';
 
 /** The pool or an open transaction. Repositories take one as their first parameter. */
 export type Executor = PgDatabase<NodePgQueryResultHKT>;
@@ -25,8 +30,7 @@ export function createPool(
     keepAlive: true,
     keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
-    // Compiling a statement takes longer than any statement of this server runs.
-    options: '-c jit=off',
+    options: PLANNER_OPTIONS,
     ...options,
   });
   pool.on('error', error =>

@@ -57,6 +57,7 @@ export async function findAnswerTotals(
   condition: SQL | undefined,
   grouping: ResultGrouping,
 ) {
+  // In `where`, the test for an answer makes PostgreSQL expect a hundredth of the rows and choose nested loops.
   const { rows } = await executor.execute<AnswerTotal>(sql`
     with totalled_fields as materialized (
       select template_id, version, field ->> 'key' as key, field ->> 'type' as type
@@ -68,21 +69,23 @@ export async function findAnswerTotals(
       select
         ${GROUP_COLUMNS[grouping]} as group_id, field.template_id, field.version, field.key,
         case when field.type = 'choice' then ${results.values} ->> field.key end as option,
-        case when field.type = 'number' then (${results.values} -> field.key)::numeric end as number
+        case when field.type = 'number' then (${results.values} -> field.key)::numeric end as number,
+        field.key is null or ${results.values} ? field.key as is_answered
       from ${results}
       join ${activities} on ${eq(activities.id, results.activityId)}
       join ${projects} on ${eq(projects.id, activities.projectId)}
       join totalled_fields as field
         on field.template_id = ${results.templateId} and field.version = ${results.templateVersion}
       where ${and(eq(results.orgId, orgId), isNull(results.voidedAt), condition)}
-        and (field.key is null or ${results.values} ? field.key)
     )
     select
       group_id as "groupId", template_id as "templateId", version, key, option,
-      count(*)::integer as count, sum(number)::float8 as sum,
+      count(*) filter (where is_answered)::integer as count, sum(number)::float8 as sum,
       min(number)::float8 as minimum, max(number)::float8 as maximum
     from answers
     group by group_id, template_id, version, key, option
+    having bool_or(is_answered)
+    order by group_id, template_id, version, key, option
   `);
   return rows;
 }

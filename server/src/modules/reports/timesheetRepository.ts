@@ -1,6 +1,6 @@
-import { and, eq, exists, isNull, ne, sql } from 'drizzle-orm';
+import { and, eq, exists, isNull, ne, or, sql } from 'drizzle-orm';
 import type { Executor } from '../../database/connection';
-import { matchOptional, matchSearch } from '../../database/queries';
+import { matchAnyId, matchOptional, matchSearch } from '../../database/queries';
 import {
   activities,
   projects,
@@ -81,10 +81,12 @@ function matchExpectedPerson(executor: Executor, projectId?: string) {
   );
 }
 
+/** Lists `loggingUserIds`, and the people who are expected to log time, so that a missing month stands out. */
 export function findPeople(
   executor: Executor,
   orgId: string,
   { projectId, search }: TimesheetFilter,
+  loggingUserIds: string[],
   now: Date,
 ) {
   const { createdAt, lastSyncAt, unsentCount } = sessions;
@@ -113,14 +115,21 @@ export function findPeople(
       displayName: users.displayName,
       email: users.email,
       active: users.active,
-      /** Listed also without time, so that a missing month stands out. */
-      isExpected: sql<boolean>`${matchExpectedPerson(executor, projectId)}`,
       lastSyncAt: phones.lastSyncAt,
       oldestContactAt: phones.oldestContactAt,
       unsentCount: phones.unsentCount,
     })
     .from(users)
     .crossJoinLateral(phones)
-    .where(and(eq(users.orgId, orgId), matchSearch(users.searchText, search)))
+    .where(
+      and(
+        eq(users.orgId, orgId),
+        matchSearch(users.searchText, search),
+        or(
+          matchExpectedPerson(executor, projectId),
+          matchAnyId(users.id, loggingUserIds),
+        ),
+      ),
+    )
     .orderBy(users.searchText, users.id);
 }

@@ -44,7 +44,7 @@ function totalTimeByProject(rows: LoggedTime, dates: string[]) {
 }
 
 /** Lists everyone who logged time in the month, deactivated people too, and everyone who is expected to. */
-export async function getTimesheet(
+async function readTimesheet(
   { database, getNow }: AppContext,
   { orgId }: Actor,
   filter: TimesheetFilter,
@@ -53,9 +53,8 @@ export async function getTimesheet(
   const dates = listMonthDates(filter.month);
   const from = `${filter.month}-01`;
   const to = addDays(from, dates.length - 1);
-  const [{ timeZone }, candidates, loggedTime] = await Promise.all([
+  const [{ timeZone }, loggedTime] = await Promise.all([
     getOrganisation(database, orgId),
-    findPeople(database, orgId, filter, now),
     findLoggedTime(database, orgId, { from, to }, filter.projectId),
   ]);
 
@@ -64,23 +63,39 @@ export async function getTimesheet(
   const today = clock.formatDate(now);
   const staleUntil = today > to ? to : addDays(today, -STALE_SYNC_DAY_COUNT);
   const timeByUser = groupBy(loggedTime, row => row.userId);
-  const people = candidates
-    .filter(({ id, isExpected }) => isExpected || timeByUser.has(id))
-    .map(({ isExpected, oldestContactAt, ...person }) => ({
-      ...person,
-      ...totalTimeByProject(timeByUser.get(person.id) ?? [], dates),
-      isIncomplete:
-        person.unsentCount > 0 ||
-        (oldestContactAt !== null &&
-          clock.formatDate(oldestContactAt) <= staleUntil),
-    }));
+  const people = (
+    await findPeople(database, orgId, filter, [...timeByUser.keys()], now)
+  ).map(({ oldestContactAt, ...person }) => ({
+    ...person,
+    isIncomplete:
+      person.unsentCount > 0 ||
+      (oldestContactAt !== null &&
+        clock.formatDate(oldestContactAt) <= staleUntil),
+  }));
 
   const listedIds = new Set(people.map(({ id }) => id));
   const totals = totalTimeByProject(
     loggedTime.filter(({ userId }) => listedIds.has(userId)),
     dates,
   );
-  return { dates, people, totals };
+  const addTime = (person: (typeof people)[number]) => ({
+    ...person,
+    ...totalTimeByProject(timeByUser.get(person.id) ?? [], dates),
+  });
+  return { dates, people, totals, addTime };
+}
+
+export async function getTimesheet(
+  context: AppContext,
+  actor: Actor,
+  filter: TimesheetFilter,
+) {
+  const { people, addTime, ...timesheet } = await readTimesheet(
+    context,
+    actor,
+    filter,
+  );
+  return { ...timesheet, people: people.map(addTime) };
 }
 
 export async function getTimesheetPage(
@@ -88,11 +103,15 @@ export async function getTimesheetPage(
   actor: Actor,
   query: TimesheetQuery,
 ) {
-  const { people, ...timesheet } = await getTimesheet(context, actor, query);
+  const { people, addTime, ...timesheet } = await readTimesheet(
+    context,
+    actor,
+    query,
+  );
   const offset = getPageOffset(query);
   return {
     ...timesheet,
-    items: people.slice(offset, offset + query.pageSize),
+    items: people.slice(offset, offset + query.pageSize).map(addTime),
     totalCount: people.length,
     incompleteCount: people.filter(({ isIncomplete }) => isIncomplete).length,
   };
