@@ -6,6 +6,7 @@ import {
   eq,
   getTableColumns,
   gte,
+  inArray,
   isNull,
   lte,
   or,
@@ -95,12 +96,21 @@ export async function findActivityPage(
   query: ActivityQuery,
 ) {
   const filter = matchActivityFilter(orgId, query);
+  // Selecting the ids first lets PostgreSQL sort narrow rows, and drop the joins that the order does not need.
+  const pageIds = executor
+    .select({ id: activities.id })
+    .from(activities)
+    .innerJoin(projects, projectJoin)
+    .leftJoin(teams, eq(teams.id, activities.teamId))
+    .leftJoin(templates, eq(templates.id, activities.templateId))
+    .where(filter)
+    .orderBy(...getOrder(query))
+    .limit(query.pageSize)
+    .offset(getPageOffset(query));
   const [items, counts] = await Promise.all([
     selectActivities(executor)
-      .where(filter)
-      .orderBy(...getOrder(query))
-      .limit(query.pageSize)
-      .offset(getPageOffset(query)),
+      .where(inArray(activities.id, pageIds))
+      .orderBy(...getOrder(query)),
     executor
       .select({ totalCount: count() })
       .from(activities)
