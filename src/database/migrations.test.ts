@@ -62,6 +62,20 @@ test.each(MIGRATIONS.map((_statements, index) => index + 1))(
   },
 );
 
+test('a record that version 1 holds as rejected gets a rejection count of 1', async () => {
+  const connection = await createDatabaseAtVersion(1);
+  await connection.executeSql(
+    `update outbox set failureCause = 'rejected'`,
+    [],
+  );
+
+  await connectDatabase(connection);
+
+  expect(
+    await connection.executeSql('select rejectionCount from outbox', []),
+  ).toEqual([{ rejectionCount: 1 }]);
+});
+
 test('a migration that fails midway leaves nothing behind', async () => {
   const connection = await openConnection();
   const failingConnection = {
