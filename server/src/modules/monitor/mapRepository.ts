@@ -50,6 +50,7 @@ export function findMapPoints(
     .select({
       lat: sql<number>`avg(${lat})`.as('mean_lat'),
       lng: sql<number>`avg(${lng})`.as('mean_lng'),
+      status,
       activityCount: count().as('activity_count'),
       activityId: sql<string>`${minimumId}::uuid`.as('activity_id'),
     })
@@ -62,10 +63,10 @@ export function findMapPoints(
       lat: groups.lat,
       lng: groups.lng,
       activityCount: groups.activityCount,
-      activityId: id,
-      status,
-      title,
+      activityId: groups.activityId,
+      status: groups.status,
+      // As a join, this would hash every activity, because PostgreSQL overestimates the count of cells.
+      title: sql<string>`(select ${title} from ${activities} where ${id} = ${groups.activityId})`,
     })
-    .from(groups)
-    .innerJoin(activities, sql`${id} = ${groups.activityId}`);
+    .from(groups);
 }

@@ -9,6 +9,7 @@ import {
   isNotNull,
   isNull,
   ne,
+  notExists,
   notInArray,
   or,
   sql,
@@ -180,6 +181,33 @@ export async function findMonitorSummary(
   );
 }
 
+/** Without a filter, excluding the archived projects' activities spares a join of every entry to its activity. */
+function matchEntryScope(
+  executor: Executor,
+  orgId: string,
+  scope: MonitorScope,
+) {
+  const selectActivityIds = () =>
+    executor.select({ id: activities.id }).from(activities);
+  if (scope.projectId ?? scope.teamId) {
+    return inArray(
+      timeEntries.activityId,
+      selectActivityIds().where(matchMonitorFilter(executor, orgId, scope)),
+    );
+  }
+  return notExists(
+    selectActivityIds()
+      .innerJoin(projects, eq(projects.id, activities.projectId))
+      .where(
+        and(
+          eq(activities.id, timeEntries.activityId),
+          eq(projects.orgId, orgId),
+          isNotNull(projects.archivedAt),
+        ),
+      ),
+  );
+}
+
 export function findDailyTime(
   executor: Executor,
   orgId: string,
@@ -191,13 +219,12 @@ export function findDailyTime(
       minutes: sql`sum(${timeEntries.minutes})`.mapWith(Number),
     })
     .from(timeEntries)
-    .innerJoin(activities, eq(activities.id, timeEntries.activityId))
     .where(
       and(
         eq(timeEntries.orgId, orgId),
         between(timeEntries.date, query.from, query.to),
         isNull(timeEntries.voidedAt),
-        matchMonitorFilter(executor, orgId, query),
+        matchEntryScope(executor, orgId, query),
       ),
     )
     .groupBy(timeEntries.date);
