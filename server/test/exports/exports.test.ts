@@ -94,11 +94,11 @@ describe('CSV', () => {
     ]);
   });
 
-  it('quotes text with a semicolon', async () => {
+  it('quotes text with a semicolon, and escapes the formula after it', async () => {
     const fixture = await createFieldFixture(server);
     await createTimeEntry(server, fixture, { note: 'done;=1+1' });
     expect((await requestExport(fixture, 'time-entries')).text).toContain(
-      ',"done;=1+1",',
+      `,"done;'=1+1",`,
     );
   });
 
