@@ -187,15 +187,21 @@ test.describe('signed in', () => {
   test('the first load has at most 350 KB of gzipped JavaScript', async ({
     page,
   }) => {
-    const scripts = [];
-    page.on('response', response => {
-      if (response.url().endsWith('.js')) {
-        scripts.push(response.body());
+    const scriptUrls = new Set();
+    page.on('request', request => {
+      if (request.url().endsWith('.js')) {
+        scriptUrls.add(request.url());
       }
     });
     await page.goto('/', { waitUntil: 'networkidle' });
-    const sizes = (await Promise.all(scripts)).map(
-      script => gzipSync(script).length,
+    await page
+      .getByRole('heading', { name: 'Get your first team into the field' })
+      .waitFor();
+    const sizes = await Promise.all(
+      [...scriptUrls].map(
+        async url =>
+          gzipSync(await (await page.request.get(url)).body()).length,
+      ),
     );
     expect(sizes.reduce((total, size) => total + size)).toBeLessThanOrEqual(
       MAX_FIRST_LOAD_BYTES,
