@@ -22,25 +22,29 @@ export async function listProjectProgress(
   database: Database,
   userId: string,
 ): Promise<ProjectProgress[]> {
-  const groups = await database
+  const totals = database
     .selectFrom('activities')
-    .innerJoin('projects', 'projects.id', 'activities.projectId')
     .select(STATUS_COLUMNS)
     .select(({ fn }) => [
-      'projects.id',
-      'projects.name',
+      'projectId',
       fn.countAll<number>().as('activityCount'),
       fn.sum<number | null>('plannedHours').as('plannedHours'),
       fn.sum<number>(selectLoggedMinutes(userId)).as('minutes'),
     ])
     .where('isVisible', '=', 1)
     .groupBy([
-      'projects.id',
+      'projectId',
       'serverStatus',
       'isStartedLocally',
       'isCompletionQueued',
     ])
-    .groupBy(sql`activities.plannedHours is null`)
+    .groupBy(sql`activities.plannedHours is null`);
+  // Joining after the grouping keeps the projects' names out of the sort.
+  const groups = await database
+    .selectFrom(totals.as('totals'))
+    .innerJoin('projects', 'projects.id', 'totals.projectId')
+    .selectAll('totals')
+    .select(['projects.id', 'projects.name'])
     .orderBy('projects.searchText')
     .execute();
   const projects = new Map<string, ProjectProgress>();
