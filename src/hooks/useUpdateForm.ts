@@ -32,14 +32,12 @@ export function useUpdateForm({
 
   const schema = z
     .object({
-      body: z
-        .string()
-        .max(
-          MAX_UPDATE_BODY_LENGTH,
-          t('reporting.answerErrors.too_long', {
-            limit: MAX_UPDATE_BODY_LENGTH,
-          }),
-        ),
+      body: z.string().max(
+        MAX_UPDATE_BODY_LENGTH,
+        t('reporting.answerErrors.too_long', {
+          limit: MAX_UPDATE_BODY_LENGTH,
+        }),
+      ),
       files: z.array(z.unknown()),
     })
     .refine(content => !isEmpty(content), {

@@ -1,11 +1,9 @@
 function selectIatiFile(page, xml) {
-  return page
-    .locator('input[type="file"]')
-    .setInputFiles({
-      name: 'activities.xml',
-      mimeType: 'application/xml',
-      buffer: Buffer.from(xml),
-    });
+  return page.locator('input[type="file"]').setInputFiles({
+    name: 'activities.xml',
+    mimeType: 'application/xml',
+    buffer: Buffer.from(xml),
+  });
 }
 
 /** Finds the button by its position, so it works in every language. */

@@ -92,23 +92,19 @@ async function createRecords(server, team, activity) {
     userId: team.leaderId,
     createdAt: new Date(activity.startDate),
   };
-  await server.context.database
-    .insert(tables.timeEntries)
-    .values({
-      ...record,
-      id: randomUUID(),
-      date: activity.startDate,
-      minutes: 450,
-    });
-  await server.context.database
-    .insert(tables.updates)
-    .values({
-      ...record,
-      id: randomUUID(),
-      body: 'The committee met us on site. Work went as planned.',
-      attachmentIds: [],
-      declarationAccepted: false,
-    });
+  await server.context.database.insert(tables.timeEntries).values({
+    ...record,
+    id: randomUUID(),
+    date: activity.startDate,
+    minutes: 450,
+  });
+  await server.context.database.insert(tables.updates).values({
+    ...record,
+    id: randomUUID(),
+    body: 'The committee met us on site. Work went as planned.',
+    attachmentIds: [],
+    declarationAccepted: false,
+  });
 }
 
 /** Three projects whose activities span every status over several weeks. Returns their teams. */

@@ -11,14 +11,12 @@ import { setUpServer } from '../support/setUpServer';
 const server = await setUpServer();
 
 function postActivity({ coordinator, project }, overrides = {}) {
-  return coordinator.client
-    .post('/admin/activities')
-    .send({
-      projectId: project.id,
-      title: 'Dig test pit',
-      startDate: '2026-03-01',
-      ...overrides,
-    });
+  return coordinator.client.post('/admin/activities').send({
+    projectId: project.id,
+    title: 'Dig test pit',
+    startDate: '2026-03-01',
+    ...overrides,
+  });
 }
 
 function patchActivity({ coordinator, activity }, changes) {

@@ -169,15 +169,13 @@ describe('GET /admin/monitor/map', () => {
   it('aggregates over 500 activities without losing any', async () => {
     const fixture = await createFieldFixture(server);
     const { id, ...columns } = fixture.activity;
-    await server.context.database
-      .insert(activities)
-      .values(
-        Array.from({ length: 600 }, (_, index) => ({
-          ...columns,
-          lat: index / 100,
-          lng: 38,
-        })),
-      );
+    await server.context.database.insert(activities).values(
+      Array.from({ length: 600 }, (_, index) => ({
+        ...columns,
+        lat: index / 100,
+        lng: 38,
+      })),
+    );
     const { isAggregated, points } = await getBody(
       fixture,
       '/admin/monitor/map',

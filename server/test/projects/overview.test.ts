@@ -12,16 +12,14 @@ import { setUpServer } from '../support/setUpServer';
 const server = await setUpServer();
 
 function insertRecord(table, activity, user, values) {
-  return server.context.database
-    .insert(table)
-    .values({
-      id: randomUUID(),
-      orgId: user.orgId,
-      activityId: activity.id,
-      userId: user.id,
-      createdAt: new Date(),
-      ...values,
-    });
+  return server.context.database.insert(table).values({
+    id: randomUUID(),
+    orgId: user.orgId,
+    activityId: activity.id,
+    userId: user.id,
+    createdAt: new Date(),
+    ...values,
+  });
 }
 
 async function fetchOverview({ coordinator, project }) {

@@ -73,15 +73,13 @@ export async function createTeam(
     name,
     leaderId: leader.id,
   });
-  await server.context.database
-    .insert(tables.teamMembers)
-    .values(
-      [leader, ...members].map(user => ({
-        orgId,
-        teamId: team.id,
-        userId: user.id,
-      })),
-    );
+  await server.context.database.insert(tables.teamMembers).values(
+    [leader, ...members].map(user => ({
+      orgId,
+      teamId: team.id,
+      userId: user.id,
+    })),
+  );
   return team;
 }
 

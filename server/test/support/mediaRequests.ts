@@ -31,13 +31,11 @@ export function getFile({ client }, attachment, query = '') {
 }
 
 export function createUpload(phone, { id, bytes }) {
-  return phone.client
-    .post('/media/uploads')
-    .set({
-      ...TUS_HEADERS,
-      'Upload-Length': bytes,
-      'Upload-Metadata': `attachmentId ${btoa(id)}`,
-    });
+  return phone.client.post('/media/uploads').set({
+    ...TUS_HEADERS,
+    'Upload-Length': bytes,
+    'Upload-Metadata': `attachmentId ${btoa(id)}`,
+  });
 }
 
 export function headUpload(phone, { id }) {

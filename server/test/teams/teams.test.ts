@@ -21,15 +21,13 @@ async function getLeftAt(team, user) {
 async function createTeamRequest() {
   const { coordinator, project, worker } = await createFieldFixture(server);
   const postTeam = (overrides = {}) =>
-    coordinator.client
-      .post('/admin/teams')
-      .send({
-        projectId: project.id,
-        name: 'Well team',
-        leaderId: worker.id,
-        memberIds: [],
-        ...overrides,
-      });
+    coordinator.client.post('/admin/teams').send({
+      projectId: project.id,
+      name: 'Well team',
+      leaderId: worker.id,
+      memberIds: [],
+      ...overrides,
+    });
   return { coordinator, worker, postTeam };
 }
 

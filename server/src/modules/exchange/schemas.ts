@@ -12,17 +12,12 @@ import { templateTotalsSchema } from '../reports/schemas';
 export const MAX_RECORD_COUNT = 20_000;
 
 export const exchangeQuerySchema = pageQuerySchema.extend({
-  changedSince: instantSchema
-    .optional()
-    .meta({
-      description: 'The `cursor` of the first page of the previous read',
-    }),
-  afterId: idSchema
-    .optional()
-    .meta({
-      description:
-        'The last project id of the previous page, in place of `page`',
-    }),
+  changedSince: instantSchema.optional().meta({
+    description: 'The `cursor` of the first page of the previous read',
+  }),
+  afterId: idSchema.optional().meta({
+    description: 'The last project id of the previous page, in place of `page`',
+  }),
 });
 
 const totalsShape = {

@@ -42,12 +42,10 @@ export const newProjectSchema = projectFieldsSchema
   .partial()
   .required({ name: true, startDate: true });
 
-export const projectChangesSchema = projectFieldsSchema
-  .partial()
-  .extend({
-    archived: z.boolean().optional(),
-    expectedVersion: expectedVersionSchema,
-  });
+export const projectChangesSchema = projectFieldsSchema.partial().extend({
+  archived: z.boolean().optional(),
+  expectedVersion: expectedVersionSchema,
+});
 
 export const projectQuerySchema = searchQuerySchema.extend({
   archived: z.stringbool().default(false),

@@ -69,12 +69,10 @@ export const newTemplateSchema = templateInputSchema
   .partial()
   .required({ name: true, fields: true });
 
-export const templateChangesSchema = templateInputSchema
-  .partial()
-  .extend({
-    archived: z.boolean().optional(),
-    expectedVersion: expectedVersionSchema,
-  });
+export const templateChangesSchema = templateInputSchema.partial().extend({
+  archived: z.boolean().optional(),
+  expectedVersion: expectedVersionSchema,
+});
 
 export const templateQuerySchema = searchQuerySchema.extend({
   archived: z.stringbool().default(false),

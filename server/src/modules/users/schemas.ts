@@ -40,12 +40,10 @@ export const userSummarySchema = userSchema
 
 export const newUserSchema = userFieldsSchema.partial().extend({
   displayName: nameSchema,
-  email: emailSchema
-    .nullish()
-    .meta({
-      description:
-        'Without one, the server generates an address that ends in `.invalid`.',
-    }),
+  email: emailSchema.nullish().meta({
+    description:
+      'Without one, the server generates an address that ends in `.invalid`.',
+  }),
   role: roleSchema.default('worker'),
 });
 
