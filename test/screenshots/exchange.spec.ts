@@ -32,7 +32,7 @@ const IATI_FILE = createDocumentXml([
 async function savePage(page, name) {
   await page.getByRole('tabpanel').waitFor();
   await expect(page.locator('.mantine-Skeleton-root')).toHaveCount(0);
-  await saveScreenshot(page, `backoffice-exchange-${name}`);
+  await saveScreenshot(page, `backoffice/exchange-${name}`);
 }
 
 for (const [variant, options] of Object.entries(VARIANTS)) {
@@ -73,7 +73,7 @@ for (const [tab, request] of Object.entries(REQUESTS_BY_TAB)) {
     );
     await page.goto(`/data-exchange?tab=${tab}`);
     const route = await pendingRoute;
-    await saveScreenshot(page, `backoffice-exchange-${tab}-loading`);
+    await saveScreenshot(page, `backoffice/exchange-${tab}-loading`);
     await route.abort();
     const retryButton = page.getByRole('button', { name: 'Retry' });
     await retryButton.waitFor();
@@ -88,8 +88,8 @@ test('a new key', async ({ page, coordinator: _coordinator }) => {
   await page.goto('/data-exchange');
   await page.getByRole('button', { name: 'New API key' }).click();
   await page.getByLabel('Name').fill('Funder dashboard');
-  await saveScreenshot(page, 'backoffice-exchange-key-form');
+  await saveScreenshot(page, 'backoffice/exchange-key-form');
   await page.getByRole('button', { name: 'Create key' }).click();
   await page.getByRole('button', { name: 'Copy key' }).waitFor();
-  await saveScreenshot(page, 'backoffice-exchange-key-issued');
+  await saveScreenshot(page, 'backoffice/exchange-key-issued');
 });

@@ -19,7 +19,7 @@ function getReportPath({ teams }) {
 
 async function savePage(page, name) {
   await expect(page.locator('.mantine-Skeleton-root')).toHaveCount(0);
-  await saveScreenshot(page, `backoffice-reports-${name}`);
+  await saveScreenshot(page, `backoffice/reports-${name}`);
 }
 
 for (const [variant, options] of Object.entries(VARIANTS)) {
@@ -60,7 +60,7 @@ for (const [tab, request] of Object.entries({
       tab === 'project' ? getReportPath(demo) : `/reports?tab=${tab}`,
     );
     const route = await pendingRoute;
-    await saveScreenshot(page, `backoffice-reports-${tab}-loading`);
+    await saveScreenshot(page, `backoffice/reports-${tab}-loading`);
     await route.abort();
     await page.getByRole('button', { name: 'Retry' }).waitFor();
     await savePage(page, `${tab}-error`);
