@@ -27,6 +27,9 @@ const FOLLOWS_LAST_ID = `id >= coalesce($3::uuid, '00000000-0000-0000-0000-00000
 
 // In each statement $1 is the user, $2 is `since`, $3 is the last id sent and $4 is the row limit.
 
+// `offset 0` fixes the join order. Without it PostgreSQL may read every activity's records before it tests who leads.
+const LED_ACTIVITIES = `(select id, changed_at from ${VISIBLE_ACTIVITIES} activity where leader_id = $1 offset 0)`;
+
 /** The user's own records on any activity, and their teammates' on the activities that they lead. */
 function defineRecordStream(table: string, columns: string) {
   return defineStatement(`
@@ -35,8 +38,8 @@ function defineRecordStream(table: string, columns: string) {
     from (
       select * from ${table} where user_id = $1 and updated_at >= $2
       union all
-      select record.* from ${VISIBLE_ACTIVITIES} activity join ${table} record on record.activity_id = activity.id
-      where activity.leader_id = $1 and record.user_id <> $1
+      select record.* from ${LED_ACTIVITIES} activity join ${table} record on record.activity_id = activity.id
+      where record.user_id <> $1
         and record.updated_at >= case when activity.changed_at >= $2 then '-infinity' else $2 end
     ) record
     where ${FOLLOWS_LAST_ID} order by id limit $4
