@@ -15,7 +15,7 @@ describe('createDateParser', () => {
     '2026-04-23 08:30',
     '2026-04-23T00:00:00.000Z',
     '23/04/2026',
-    '23.4.26',
+    '4/23/26',
     '4/23/2026 12:00:00 AM',
     '23-Apr-26',
     'Thursday, April 23rd, 2026',
@@ -39,6 +39,17 @@ describe('createDateParser', () => {
     'soon',
   ])('refuses %s', cell => {
     expect(parseColumn([cell])).toEqual(['invalid_date']);
+  });
+
+  it('refuses a date whose two-digit year may come first', () => {
+    expect(parseColumn(['26/04/23'])).toEqual(['ambiguous_year']);
+  });
+
+  it('takes the position of a two-digit year from another row', () => {
+    expect(parseColumn(['23.4.26', '3.5.26'])).toEqual([
+      '2026-04-23',
+      '2026-05-03',
+    ]);
   });
 
   it('takes the order from a later row', () => {

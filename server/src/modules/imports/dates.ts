@@ -20,6 +20,8 @@ const TIME_SUFFIX =
 const YEAR_FIRST = /^(\d{4})(?:[-/. ](\d\d?)[-/. ](\d\d?)|(\d\d)(\d\d))$/;
 /** With hyphens, a year of two digits may also be the first number. */
 const YEAR_LAST = /^(\d\d?)[-/. ] ?(\d\d?)(?:[-/. ] ?(\d{4})|[/.](\d\d))$/;
+/** A first number from 20 to 31 can be a day or a year. */
+const SHORT_YEAR_FIRST = /^(2\d|3[01])[/.](\d\d?)[/.](\d\d)$/;
 const FILLER_WORDS = new Set([
   'de',
   'del',
@@ -84,13 +86,17 @@ function parseNamedMonth(text: string): CalendarDate | undefined {
     : createDate(second, month, first);
 }
 
-function listReadings(cell: Cell): Readings {
-  const text = normalizeSearchText(
+function normalizeDateText(cell: Cell): string {
+  return normalizeSearchText(
     normalizeDigits(formatCell(cell).slice(0, MAX_DATE_LENGTH)),
   )
     .replace(/\p{Cf}/gu, '')
     .replace(/\p{Pd}/gu, '-')
     .replace(TIME_SUFFIX, '');
+}
+
+function listReadings(cell: Cell): Readings {
+  const text = normalizeDateText(cell);
   const [, first, second, year] = YEAR_LAST.exec(text)?.filter(Boolean) ?? [];
   if (year) {
     return {
@@ -117,6 +123,17 @@ function hasSuspectDateCells(columnCells: Cell[]): boolean {
   );
 }
 
+/** `26/04/23` is 26 April 2023 or 23 April 2026, unless a cell of the column cannot start with its year. */
+function isYearPositionAmbiguous(columnCells: Cell[]): boolean {
+  return columnCells
+    .map(normalizeDateText)
+    .filter(text => YEAR_LAST.test(text))
+    .every(text => {
+      const parts = SHORT_YEAR_FIRST.exec(text);
+      return parts && createDate(...parts.slice(1));
+    });
+}
+
 /** One order holds for the whole column: `requestedOrder`, else that of the first cell that allows only one. */
 export function createDateParser(
   columnCells: Cell[],
@@ -126,7 +143,11 @@ export function createDateParser(
     requestedOrder ??
     columnCells.map(cell => getSettledOrder(listReadings(cell))).find(Boolean);
   const isColumnSuspect = hasSuspectDateCells(columnCells);
+  const isYearAmbiguous = isYearPositionAmbiguous(columnCells);
   return cell => {
+    if (isYearAmbiguous && SHORT_YEAR_FIRST.test(normalizeDateText(cell))) {
+      return new Problem('ambiguous_year');
+    }
     const readings = listReadings(cell);
     if (readings.dayFirst === readings.monthFirst) {
       return readings.dayFirst ?? new Problem('invalid_date');

@@ -29,6 +29,8 @@ export const PROBLEM_MESSAGES = {
   incomplete_position:
     'is required, because latitude and longitude must be given together',
   invalid_date: 'must be an existing date, such as 2026-04-23',
+  ambiguous_year:
+    'The year may be the first or the last number; write it with four digits',
   ambiguous_date:
     'may have the day or the month first; set dateOrder to dayFirst or monthFirst',
   mixed_date_order:
